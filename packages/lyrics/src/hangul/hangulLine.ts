@@ -1,0 +1,47 @@
+import type { Token } from '@hansojeol/study';
+import { kanaToHangul } from './kanaToHangul';
+
+type SungToken = Pick<Token, 'surface' | 'reading' | 'charStart' | 'charEnd' | 'isParticle'>;
+
+/** The (さだめ) of 運命(さだめ), which the token's reading already says. */
+const INLINE_READING = /^\s?[(（《〈[［【{｛][ぁ-ゖァ-ヶー・\s]+[)）》〉\]］】}｝]/;
+/** The few words that end in a は which is not the particle of こんにちは or 実は. */
+const ENDS_IN_HA = /^は$|(?:[はあわっ]|いろ|[こと]の)は$/;
+/** The particle inside a merged phrase: ではない, とはいえ, 泣いてはいけない. */
+const INNER_WA = /(?<=[でてにとく])は(?=な[いくかけら]|あ[るりっ]|い[えけなら])/g;
+/** Sounds that lean on the syllable before them, as in 好き|って and 行く|ん|だ. */
+const LEANING = /^[っんーッンぁぃぅぇぉァィゥェォ]/;
+const OPENING_MARK = /[\p{Ps}\p{Pi}]$/u;
+
+function sungKana({ surface, reading, isParticle }: SungToken): string {
+  const kana = reading || surface;
+  const phrase = surface.search(INNER_WA) < 0 ? kana : kana.replace(INNER_WA, 'わ');
+  if (isParticle) return phrase.replace(/^[へヘ]/, 'え').replace(/[はハ](?=[ぁーっ]*$)/, 'わ');
+  return surface.endsWith('は') && !ENDS_IN_HA.test(surface) ? phrase.replace(/は$/, 'わ') : phrase;
+}
+
+/** Whether the text so far ends in an opening bracket or quotation mark. */
+const opensQuote = (text: string) =>
+  OPENING_MARK.test(text) || (text.endsWith('"') && text.split('"').length % 2 === 0);
+
+/** The line as it is sung, in Hangul, spaced by phrase with each particle attached to its word. */
+export function hangulLine(text: string, tokens: SungToken[]): string {
+  let line = '';
+  let position = 0;
+
+  const appendGap = (end: number) => {
+    const between = text.slice(position, end);
+    const gap = position > 0 ? between.replace(INLINE_READING, '') : between;
+    line += /^[\p{sc=Latin}\p{Ps}\p{Pi}]/u.test(gap) ? ` ${gap}` : gap;
+  };
+
+  for (const token of tokens) {
+    appendGap(token.charStart);
+    const kana = sungKana(token);
+    line += token.isParticle || LEANING.test(kana) || opensQuote(line) ? kana : ` ${kana}`;
+    position = token.charEnd;
+  }
+  appendGap(text.length);
+
+  return kanaToHangul(line).replace(/\s+/g, ' ').trim();
+}

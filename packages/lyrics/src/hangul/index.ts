@@ -1,0 +1,2 @@
+export { hangulLine } from './hangulLine';
+export { kanaToHangul } from './kanaToHangul';
