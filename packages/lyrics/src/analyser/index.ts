@@ -1,0 +1,2 @@
+export { loadAnalyser } from './loadAnalyser';
+export type * from './types';

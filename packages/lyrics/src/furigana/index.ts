@@ -1,0 +1,2 @@
+export { furiganaOf } from './furiganaOf';
+export { readingsOfKanji, splitByKanji } from './splitByKanji';

@@ -1,0 +1,4 @@
+export * from './inlineReading';
+export * from './kana';
+export * from './oldKanji';
+export * from './script';

@@ -1,0 +1,6 @@
+import { HIRAGANA, KATAKANA } from './script';
+
+/** Kana in brackets, as authors give a reading: 運命(さだめ). Backing vocals look the same. */
+export const BRACKETED_KANA = new RegExp(`[(（《〈][${HIRAGANA}${KATAKANA}ーｰ・]+[)）》〉]`, 'gu');
+
+export const withoutBracketedKana = (text: string) => text.replace(BRACKETED_KANA, '');

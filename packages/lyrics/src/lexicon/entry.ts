@@ -1,0 +1,48 @@
+import type { Jlpt } from '@hansojeol/study';
+
+export const PARTS_OF_SPEECH = [
+  'noun',
+  'suru-noun',
+  'pronoun',
+  'godan',
+  'ichidan',
+  'irregular-verb',
+  'i-adjective',
+  'na-adjective',
+  'adverb',
+  'adnominal',
+  'conjunction',
+  'interjection',
+  'prefix',
+  'suffix',
+  'counter',
+  'numeral',
+  'expression',
+  'name',
+  'particle',
+  'conjunctive-particle',
+  'final-particle',
+  'auxiliary',
+] as const;
+export type PartOfSpeech = (typeof PARTS_OF_SPEECH)[number];
+
+export interface LexiconEntry {
+  lemma: string;
+  /** In hiragana. */
+  reading: string;
+  /** Other spellings with the same reading. */
+  variants: string[];
+  pos: PartOfSpeech;
+  jlpt: Jlpt;
+  meaningKo: string;
+}
+
+export const spellingsOf = (entry: LexiconEntry) => [entry.lemma, ...entry.variants];
+
+export const isVerb = (pos: PartOfSpeech) =>
+  pos === 'godan' || pos === 'ichidan' || pos === 'irregular-verb';
+
+export const isGrammar = (pos: PartOfSpeech) => pos === 'auxiliary' || pos.endsWith('particle');
+
+export const isAffix = (pos: PartOfSpeech) =>
+  pos === 'prefix' || pos === 'suffix' || pos === 'counter';
