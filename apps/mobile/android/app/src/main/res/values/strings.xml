@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Hansojeol</string>
+    <string name="app_name">한소절</string>
 </resources>

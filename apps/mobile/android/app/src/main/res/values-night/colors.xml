@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#161719</color>
+    <color name="action">#4DB882</color>
+</resources>
