@@ -1,2 +1,4 @@
 export { decodeText } from './decodeText';
-export { MAX_LYRIC_FILE_BYTES, readLyrics, type SourceLine } from './readLyrics';
+export { MAX_LYRIC_FILE_BYTES } from './limits';
+export type { SourceLine } from './passages';
+export { readLyrics } from './readLyrics';

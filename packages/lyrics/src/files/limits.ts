@@ -1,0 +1,48 @@
+import { Refusal, SONG_LIMITS } from '@hansojeol/study';
+import type { SourceLine } from './passages';
+
+const MAX_MEGABYTES = 1;
+export const MAX_LYRIC_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
+
+/** A sung line may come with its romaji, pronunciation, translation and an end marker. */
+const ROWS_PER_LINE = 5;
+/** A line of the file may hold a time tag for each of its characters. */
+const MAX_FILE_LINE_LENGTH = SONG_LIMITS.lineLength * 12;
+
+function refuseIf(exceeded: boolean, message: string): void {
+  if (exceeded) throw new Refusal('too_large', message);
+}
+
+const TOO_MANY_LINES = `가사가 ${SONG_LIMITS.lines}줄을 넘어서 가져올 수 없어요.`;
+
+const tooLong = (subject: string, limit: number) =>
+  `${subject} ${limit}자를 넘어서 가져올 수 없어요.`;
+
+export const checkFileSize = (bytes: number) =>
+  refuseIf(
+    bytes > MAX_LYRIC_FILE_BYTES,
+    `가사 파일이 ${MAX_MEGABYTES}MB를 넘어서 가져올 수 없어요.`,
+  );
+
+/** Stops early, before any parsing, at a line that no markup could account for. */
+export function checkFileLines(text: string): void {
+  const index = text.split('\n').findIndex(line => line.length > MAX_FILE_LINE_LENGTH);
+  refuseIf(index >= 0, tooLong(`${index + 1}번째 줄이`, SONG_LIMITS.lineLength));
+}
+
+/** Stops early, before any pairing, at more rows than the longest song could have. */
+export const checkRowCount = (rows: number) =>
+  refuseIf(rows > SONG_LIMITS.lines * ROWS_PER_LINE, TOO_MANY_LINES);
+
+export function checkSong(lines: SourceLine[]): void {
+  const { lineLength, translationLength } = SONG_LIMITS;
+  refuseIf(lines.length > SONG_LIMITS.lines, TOO_MANY_LINES);
+  for (const [index, { text, translationKo }] of lines.entries()) {
+    const place = `가사 ${index + 1}번째 줄`;
+    refuseIf(text.length > lineLength, tooLong(`${place}이`, lineLength));
+    refuseIf(
+      translationKo.length > translationLength,
+      tooLong(`${place}의 해석이`, translationLength),
+    );
+  }
+}
