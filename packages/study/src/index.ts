@@ -14,6 +14,8 @@ export * from './sync/rows';
 export * from './sync/settings';
 export * from './wire/accounts';
 export * from './wire/catalog';
+export * from './wire/feedback';
+export * from './wire/karaoke';
 export * from './wire/refusal';
 export * from './wire/sync';
 export * as field from './wire/fields';

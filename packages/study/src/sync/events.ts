@@ -12,7 +12,7 @@ import {
 import { CARD_GRADES, CARD_KINDS } from '../rules/grades';
 import { MAX_INTERVAL_DAYS, MIN_EASE, REVIEW_GRADES } from '../rules/schedule';
 import { CHAINS, JLPT_LEVELS, querySchema, SONG_LIMITS } from '../wire/catalog';
-import { exactly, id, localDate, text, whole } from '../wire/fields';
+import { exactly, id, localDate, parse, text, whole } from '../wire/fields';
 import { SETTING_NAMES, settingSchemas, type SettingName, type Settings } from './settings';
 
 export const EVENT_VERSION = 1;
@@ -128,5 +128,4 @@ const eventSchema = lazy(value =>
   EVENT_TYPES.includes(value?.type) ? schemas[value.type as EventType] : unknownType,
 );
 
-/** Throws yup's ValidationError, whose `path` names the field at fault. */
-export const parseEvent = (value: unknown) => eventSchema.validateSync(value) as StudyEvent;
+export const parseEvent = (value: unknown) => parse(eventSchema, value) as StudyEvent;

@@ -1,5 +1,29 @@
-import { number, object, string, type ObjectShape } from 'yup';
+import { number, object, setLocale, string, ValidationError, type ObjectShape } from 'yup';
 import { isLocalDate } from '../dates';
+import { Refusal } from './refusal';
+
+const wrong = ({ originalPath }: { originalPath?: string }) =>
+  originalPath ? `${originalPath} 값이 올바르지 않아요.` : '요청 형식이 올바르지 않아요.';
+
+const rules = (...names: string[]) => Object.fromEntries(names.map(name => [name, wrong]));
+
+// yup's own messages are English and repeat the input, which may be a sign-in code.
+setLocale({
+  mixed: rules('default', 'required', 'defined', 'notNull', 'oneOf', 'notType'),
+  string: rules('min', 'max', 'matches', 'email', 'url'),
+  number: rules('min', 'max', 'integer'),
+  array: rules('min', 'max'),
+  object: rules('noUnknown'),
+});
+
+/** The value as the schema types it, or a Refusal that says what is wrong with it. */
+export function parse<Value>(schema: { validateSync(value: unknown): Value }, value: unknown) {
+  try {
+    return schema.validateSync(value);
+  } catch (error) {
+    throw error instanceof ValidationError ? new Refusal('invalid', error.message) : error;
+  }
+}
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;

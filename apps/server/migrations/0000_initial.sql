@@ -1,0 +1,111 @@
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"recipient_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"method" text NOT NULL,
+	"subject" text NOT NULL,
+	"email" text,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"row_version" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "users_method_subject_unique" UNIQUE("method","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "artists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"name_key" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "artists_nameKey_unique" UNIQUE("name_key")
+);
+--> statement-breakpoint
+CREATE TABLE "artworks" (
+	"id" text PRIMARY KEY NOT NULL,
+	"jpeg" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "lyric_versions" (
+	"song_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"lines" json NOT NULL,
+	"published_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "lyric_versions_song_id_version_pk" PRIMARY KEY("song_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "songs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"artist_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"title_key" text NOT NULL,
+	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"genre" text DEFAULT 'other' NOT NULL,
+	"artwork_id" text,
+	"video_id" text,
+	"external_track_id" text,
+	"rights_note" text,
+	"lyrics_version" integer,
+	"taken_down_at" timestamp with time zone,
+	"revision" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "songs_artistId_titleKey_unique" UNIQUE("artist_id","title_key")
+);
+--> statement-breakpoint
+CREATE TABLE "karaoke_releases" (
+	"chain" text NOT NULL,
+	"chain_song_no" text NOT NULL,
+	"title" text NOT NULL,
+	"artist" text NOT NULL,
+	"release_date" date NOT NULL,
+	"song_id" uuid,
+	CONSTRAINT "karaoke_releases_chain_chain_song_no_pk" PRIMARY KEY("chain","chain_song_no")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "search_keys" (
+	"song_id" uuid NOT NULL,
+	"key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "study_events" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"event" jsonb NOT NULL,
+	"received_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "study_events_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "study_rows" (
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" text NOT NULL,
+	"value" jsonb NOT NULL,
+	"version" bigint NOT NULL,
+	CONSTRAINT "study_rows_user_id_kind_id_pk" PRIMARY KEY("user_id","kind","id")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lyric_versions" ADD CONSTRAINT "lyric_versions_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "songs" ADD CONSTRAINT "songs_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "songs" ADD CONSTRAINT "songs_artwork_id_artworks_id_fk" FOREIGN KEY ("artwork_id") REFERENCES "public"."artworks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "karaoke_releases" ADD CONSTRAINT "karaoke_releases_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "study_events" ADD CONSTRAINT "study_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "study_rows" ADD CONSTRAINT "study_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "karaoke_releases_song_id_index" ON "karaoke_releases" USING btree ("song_id");--> statement-breakpoint
+CREATE INDEX "study_rows_user_id_version_index" ON "study_rows" USING btree ("user_id","version");--> statement-breakpoint
+CREATE INDEX "study_rows_learners_of_song" ON "study_rows" USING btree ("id") WHERE "study_rows"."kind" = 'study';

@@ -1,0 +1,43 @@
+import {
+  canonicalEmail,
+  canonicalPhone,
+  type Recipient,
+  type SignInMethod,
+  type User,
+} from '@hansojeol/study';
+import type { Queries } from '../database/connect';
+import { only } from '../database/only';
+import { users } from './tables';
+
+export type UserRow = typeof users.$inferSelect;
+
+/** Who someone proved to be. Accounts are never merged by e-mail address. */
+export interface Identity {
+  method: SignInMethod;
+  subject: string;
+  email: string | null;
+}
+
+export function identityOf(recipient: Recipient): Identity {
+  if ('phone' in recipient) {
+    return { method: 'phone', subject: canonicalPhone(recipient.phone), email: null };
+  }
+  const email = canonicalEmail(recipient.email);
+  return { method: 'email', subject: email, email };
+}
+
+export const findOrCreateUser = (db: Queries, identity: Identity): Promise<UserRow> =>
+  db
+    .insert(users)
+    .values(identity)
+    .onConflictDoUpdate({ target: [users.method, users.subject], set: { email: identity.email } })
+    .returning()
+    .then(only);
+
+export const presentUser = ({ id, method, subject, email, createdAt }: UserRow): User => ({
+  id,
+  method,
+  email,
+  phone: method === 'phone' ? subject : null,
+  createdAt: createdAt.toISOString(),
+});

@@ -1,0 +1,26 @@
+import { Refusal } from '@hansojeol/study';
+import { sql } from 'drizzle-orm';
+import { Hono } from 'hono';
+import { accountRoutes } from './accounts/routes';
+import { catalogRoutes } from './catalog/routes';
+import { answerError } from './http/errors';
+import { logRequests } from './http/requestLog';
+import type { Services } from './services';
+import { studyRoutes } from './study/routes';
+
+export const createApp = (services: Services) =>
+  new Hono()
+    .use(logRequests(services.log))
+    .get('/health', async c => {
+      await services.db.execute(sql`select 1`).catch(cause => {
+        throw new Refusal('unavailable', '데이터베이스가 응답하지 않아요.', { cause });
+      });
+      return c.json({ status: 'ok' });
+    })
+    .route('/', accountRoutes(services))
+    .route('/', catalogRoutes(services))
+    .route('/', studyRoutes(services))
+    .notFound(() => {
+      throw new Refusal('not_found', '없는 주소예요.');
+    })
+    .onError(answerError(services.log));

@@ -1,0 +1,54 @@
+import type { Genre, LyricLine } from '@hansojeol/study';
+import { integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { bytes, instant } from '../database/columns';
+
+export const artists = pgTable('artists', {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  /** See `nameKey`. */
+  nameKey: text().notNull().unique(),
+  aliases: text().array().notNull().default([]),
+});
+
+export const artworks = pgTable('artworks', {
+  /** The hash of the image, so that its address can be cached for good. */
+  id: text().primaryKey(),
+  jpeg: bytes().notNull(),
+});
+
+export const songs = pgTable(
+  'songs',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    artistId: uuid()
+      .notNull()
+      .references(() => artists.id),
+    title: text().notNull(),
+    titleKey: text().notNull(),
+    aliases: text().array().notNull().default([]),
+    genre: text().$type<Genre>().notNull().default('other'),
+    artworkId: text().references(() => artworks.id),
+    videoId: text(),
+    externalTrackId: text(),
+    rightsNote: text(),
+    /** The lyric version that learners see; null while the song has no analysis. */
+    lyricsVersion: integer(),
+    takenDownAt: instant(),
+    /** Raise it with any change to the song's detail: every cache is keyed on it. */
+    revision: integer().notNull().default(1),
+  },
+  table => [unique().on(table.artistId, table.titleKey)],
+);
+
+export const lyricVersions = pgTable(
+  'lyric_versions',
+  {
+    songId: uuid()
+      .notNull()
+      .references(() => songs.id, { onDelete: 'cascade' }),
+    version: integer().notNull(),
+    lines: json().$type<LyricLine[]>().notNull(),
+    publishedAt: instant().notNull().defaultNow(),
+  },
+  table => [primaryKey({ columns: [table.songId, table.version] })],
+);

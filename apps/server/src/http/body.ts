@@ -1,0 +1,17 @@
+import { field, Refusal } from '@hansojeol/study';
+import { bodyLimit } from 'hono/body-limit';
+import { validator } from 'hono/validator';
+
+/** Goes before any middleware that reads the body. */
+export const atMostBytes = (maxSize: number) =>
+  bodyLimit({
+    maxSize,
+    onError() {
+      const kilobytes = Math.floor(maxSize / 1000).toLocaleString('ko');
+      throw new Refusal('too_large', `한 번에 ${kilobytes}KB까지만 보낼 수 있어요.`);
+    },
+  });
+
+/** The handler then reads `c.req.valid('json')`. */
+export const jsonBody = <Body>(schema: { validateSync(value: unknown): Body }) =>
+  validator('json', value => field.parse(schema, value));

@@ -1,0 +1,40 @@
+import { Refusal, type RefusalBody, type RefusalCode } from '@hansojeol/study';
+import type { ErrorHandler } from 'hono';
+import { HTTPException } from 'hono/http-exception';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Logger } from 'pino';
+
+const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
+  invalid: 400,
+  wrong_credentials: 401,
+  unauthenticated: 401,
+  account_deleted: 401,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+};
+
+function refusalFor(error: Error): Refusal {
+  if (error instanceof Refusal) return error;
+  if (error instanceof HTTPException && error.status === 403) {
+    return new Refusal('forbidden', '허용되지 않은 요청이에요.');
+  }
+  if (error instanceof HTTPException && error.status < 500) {
+    return new Refusal('invalid', '요청 본문을 읽을 수 없어요.');
+  }
+  return new Refusal('internal', '서버에 문제가 생겼어요. 잠시 뒤에 다시 시도해 주세요.');
+}
+
+export const answerError =
+  (log: Logger): ErrorHandler =>
+  (error, c) => {
+    const { code, message } = refusalFor(error);
+    if (STATUS[code] >= 500) log.error({ err: error }, 'request failed');
+    else if (error instanceof Refusal && error.cause) log.warn({ err: error }, 'request refused');
+    c.header('Cache-Control', 'no-store');
+    return c.json({ error: { code, message } } satisfies RefusalBody, STATUS[code]);
+  };
