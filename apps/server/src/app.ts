@@ -2,9 +2,14 @@ import { Refusal } from '@hansojeol/study';
 import { sql } from 'drizzle-orm';
 import { Hono } from 'hono';
 import { accountRoutes } from './accounts/routes';
+import { cardRoutes } from './cards/routes';
 import { catalogRoutes } from './catalog/routes';
+import { deskRoutes } from './editor/desk/routes';
+import { feedbackRoutes } from './feedback/routes';
 import { answerError } from './http/errors';
 import { logRequests } from './http/requestLog';
+import { karaokeRoutes } from './karaoke/routes';
+import { pageRoutes } from './pages/routes';
 import type { Services } from './services';
 import { studyRoutes } from './study/routes';
 
@@ -20,6 +25,11 @@ export const createApp = (services: Services) =>
     .route('/', accountRoutes(services))
     .route('/', catalogRoutes(services))
     .route('/', studyRoutes(services))
+    .route('/', karaokeRoutes(services))
+    .route('/', cardRoutes(services))
+    .route('/', feedbackRoutes(services))
+    .route('/', deskRoutes(services))
+    .route('/', pageRoutes(services))
     .notFound(() => {
       throw new Refusal('not_found', '없는 주소예요.');
     })
