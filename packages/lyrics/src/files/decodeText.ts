@@ -2,8 +2,8 @@ import { Refusal } from '@hansojeol/study';
 import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 
-// Not 'utf-8-sig' or 'utf-16': iconv-lite lacks the first and reads the second as little-endian.
-const detectEncodings = ['utf-8', 'utf-16-le', 'utf-16-be', 'cp949', 'cp932'];
+// iconv-lite stays at 0.7, because 1.1 reads 'utf-16' as little-endian whatever its mark says.
+const detectEncodings = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp949', 'cp932'];
 
 /** The text of a file saved in any encoding usual in Korea or Japan. */
 export function decodeText(bytes: Uint8Array): string {
