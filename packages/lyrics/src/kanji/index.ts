@@ -1,0 +1,1 @@
+export { kanjiGlosses } from './kanjiGlosses';
