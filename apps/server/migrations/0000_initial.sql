@@ -59,6 +59,22 @@ CREATE TABLE "songs" (
 	CONSTRAINT "songs_artistId_titleKey_unique" UNIQUE("artist_id","title_key")
 );
 --> statement-breakpoint
+CREATE TABLE "song_requests" (
+	"user_id" uuid NOT NULL,
+	"song_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "song_requests_user_id_song_id_pk" PRIMARY KEY("user_id","song_id")
+);
+--> statement-breakpoint
+CREATE TABLE "word_reports" (
+	"user_id" uuid NOT NULL,
+	"song_id" uuid NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"lemma" text NOT NULL,
+	"fault" text NOT NULL,
+	CONSTRAINT "word_reports_user_id_song_id_lemma_fault_pk" PRIMARY KEY("user_id","song_id","lemma","fault")
+);
+--> statement-breakpoint
 CREATE TABLE "karaoke_releases" (
 	"chain" text NOT NULL,
 	"chain_song_no" text NOT NULL,
@@ -101,11 +117,17 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "lyric_versions" ADD CONSTRAINT "lyric_versions_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "songs" ADD CONSTRAINT "songs_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "songs" ADD CONSTRAINT "songs_artwork_id_artworks_id_fk" FOREIGN KEY ("artwork_id") REFERENCES "public"."artworks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "song_requests" ADD CONSTRAINT "song_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "song_requests" ADD CONSTRAINT "song_requests_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "word_reports" ADD CONSTRAINT "word_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "word_reports" ADD CONSTRAINT "word_reports_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "karaoke_releases" ADD CONSTRAINT "karaoke_releases_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_events" ADD CONSTRAINT "study_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_rows" ADD CONSTRAINT "study_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "song_requests_song_id_index" ON "song_requests" USING btree ("song_id");--> statement-breakpoint
+CREATE INDEX "word_reports_song_id_index" ON "word_reports" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "karaoke_releases_song_id_index" ON "karaoke_releases" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "study_rows_user_id_version_index" ON "study_rows" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "study_rows_learners_of_song" ON "study_rows" USING btree ("id") WHERE "study_rows"."kind" = 'study';
