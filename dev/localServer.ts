@@ -3,6 +3,7 @@ import { smtpMailer } from '../apps/server/src/accounts/mail';
 import { createApp } from '../apps/server/src/app';
 import { listen } from '../apps/server/src/http/listen';
 import type { Services } from '../apps/server/src/services';
+import { deskFromSource } from './desk';
 import { openInbox, type Message } from './inbox';
 
 interface Options extends Partial<Services> {
@@ -21,6 +22,7 @@ export async function startLocalServer({ port = 0, onMessage = () => {}, ...give
   const services: Services = {
     mailer: smtpMailer(inbox.url, '한소절 <hello@hansojeol.test>'),
     sms: { send: async message => onMessage(message) },
+    desk: deskFromSource(),
     log: pino({ level: 'error' }),
     now: Date.now,
     publicUrl: url,
@@ -29,5 +31,6 @@ export async function startLocalServer({ port = 0, onMessage = () => {}, ...give
     ...given,
   };
   const app: ReturnType<typeof createApp> = createApp(services);
-  return { url, services, stop: () => Promise.all([server.close(), inbox.close()]) };
+  const stop = () => Promise.all([server.close(), inbox.close(), services.desk.worker.stop()]);
+  return { url, services, stop };
 }

@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 import lyrics from '@hansojeol/lyrics/package.json' with { type: 'json' };
 import server from './package.json' with { type: 'json' };
+import { clientBuild } from './src/editor/desk/clientBuild';
 
 // The workspace packages are TypeScript source, so they are compiled in; the rest stay installed.
 const external = Object.keys({ ...server.dependencies, ...lyrics.dependencies }).filter(
@@ -11,7 +12,11 @@ const external = Object.keys({ ...server.dependencies, ...lyrics.dependencies })
 await rm(new URL('dist', import.meta.url), { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ['src/main.ts', 'src/migrate.ts'],
+  entryPoints: [
+    'src/main.ts',
+    'src/migrate.ts',
+    { in: 'src/editor/worker/main.ts', out: 'worker' },
+  ],
   outdir: 'dist',
   bundle: true,
   splitting: true,
@@ -21,3 +26,4 @@ await build({
   sourcemap: true,
   external,
 });
+await build(clientBuild);

@@ -4,6 +4,7 @@ import { smsGateway } from './accounts/sms';
 import { createApp } from './app';
 import { runCommand } from './command';
 import { connect } from './database/connect';
+import { builtDesk } from './editor/desk/desk';
 import { listen } from './http/listen';
 import { createLog } from './log';
 import { readSettings } from './settings';
@@ -13,8 +14,10 @@ await runCommand(async () => {
   const { SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN, KAKAO_APP_ID, KAKAO_ADMIN_KEY } = settings;
   const log = createLog();
   const db = await connect(settings.DATABASE_URL);
+  const desk = builtDesk();
   const app = createApp({
     db,
+    desk,
     log,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: SMS_GATEWAY_URL ? smsGateway(SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN) : undefined,
@@ -30,6 +33,7 @@ await runCommand(async () => {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.once(signal, async () => {
       await server.close();
+      await desk.worker.stop();
       await db.$client.end();
       log.info('stopped');
     });

@@ -3,6 +3,7 @@ import type { Kakao } from './accounts/kakao';
 import type { Mailer } from './accounts/mail';
 import type { SmsSender } from './accounts/sms';
 import type { Database } from './database/connect';
+import type { Desk } from './editor/desk/desk';
 
 /** Everything outside the process that the server uses. An entry point builds and hands it in. */
 export interface Services {
@@ -11,6 +12,7 @@ export interface Services {
   /** A sign-in method is offered only where its service is configured. */
   sms?: SmsSender;
   kakao?: Kakao;
+  desk: Desk;
   log: Logger;
   now(): number;
   /** The origin that learners reach, without a trailing slash. */

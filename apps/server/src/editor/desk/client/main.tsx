@@ -1,0 +1,1 @@
+document.title = '한소절 편집실';
