@@ -1,33 +1,36 @@
-import type { CardGrade } from '@hansojeol/study';
-import { faces } from '../tokens';
-import { CARD_RADIUS, CARD_SIZE, type CardFace } from './face';
-import { GRADE_LOOKS, STAGE } from './looks';
+import { artistCard } from './artistCard';
+import { CARD_SIZE, type CardFace } from './face';
+import { STAGE } from './looks';
+import { inset } from './shapes';
+import { songCard } from './songCard';
+import { boxAttributes, drawing, image, type Defs } from './svg';
 
-const svg = (width: number, height: number, body: string) =>
-  `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}">${body}</svg>`;
+const LAYOUTS = { song: songCard, artist: artistCard };
 
-const image = (href: string | null) =>
-  href ? `<image x="25" y="25" width="500" height="500" href="${href}"/>` : '';
+const SIGNATURE_BOX = { x: 40, y: 72, width: 470, height: 470 };
+const EDGE_OFFSETS = [
+  [-2, -2],
+  [2.5, -2],
+  [-2, 3],
+  [3, 3.5],
+];
 
-const text = (words: string, y: number, size: number) =>
-  `<text x="40" y="${y}" font-size="${size}" font-family="${faces.japanese.bold}"><![CDATA[${words.replaceAll(']]>', ']]]]><![CDATA[>')}]]></text>`;
-
-const art = (face: CardFace) =>
-  `<rect width="${CARD_SIZE.width}" height="${CARD_SIZE.height}" rx="${CARD_RADIUS}" fill="${GRADE_LOOKS[face.grade].color}"/>` +
-  image(face.artwork) +
-  image(face.signature) +
-  text(face.title, 640, 48) +
-  text(face.artist, 700, 30) +
-  text(face.earnedOn, 800, 24);
-
-export const cardSvg = (face: CardFace) => svg(CARD_SIZE.width, CARD_SIZE.height, art(face));
-
-export const storySvg = (face: CardFace) =>
-  svg(
-    1080,
-    1920,
-    `<rect width="1080" height="1920" fill="${STAGE.background}"/><g transform="translate(265 535)">${art(face)}</g>`,
+/** The strokes, nudged four ways, mask a dark edge that keeps white ink legible on white art. */
+function autograph(defs: Defs, href: string) {
+  const strokes = defs.add('g', '', image(href, SIGNATURE_BOX));
+  const area = boxAttributes(inset(SIGNATURE_BOX, -4));
+  const edge = defs.add(
+    'mask',
+    `maskUnits="userSpaceOnUse" ${area}`,
+    EDGE_OFFSETS.map(([x, y]) => `<use href="${strokes}" x="${x}" y="${y}"/>`).join(''),
   );
+  return `<rect ${area} fill="${STAGE.background}" fill-opacity="0.85" mask="url(${edge})"/><use href="${strokes}"/>`;
+}
 
-export const emblemSvg = (grade: CardGrade) =>
-  svg(48, 48, `<circle cx="24" cy="24" r="22" fill="${GRADE_LOOKS[grade].color}"/>`);
+export const cardLayers = (defs: Defs, face: CardFace) => [
+  ...LAYOUTS[face.kind](defs, face),
+  face.signature ? autograph(defs, face.signature) : '',
+];
+
+/** Every result has ids of its own: keep one per mounted card, and never show one twice. */
+export const cardSvg = (face: CardFace) => drawing(CARD_SIZE, defs => cardLayers(defs, face));

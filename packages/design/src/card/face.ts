@@ -16,3 +16,4 @@ export interface CardFace {
 /** A photocard, in tenths of a millimetre. */
 export const CARD_SIZE = { width: 550, height: 850 };
 export const CARD_RADIUS = 32;
+export const CARD_BOX = { x: 0, y: 0, ...CARD_SIZE };

@@ -1,5 +1,9 @@
-export { cardSvg, emblemSvg, storySvg } from './card';
+export { cardSvg } from './card';
 export { coverSong } from './coverSong';
+export { emblemSvg } from './emblem';
 export { CARD_RADIUS, CARD_SIZE, type CardFace } from './face';
 export { GRADE_LOOKS, KIND_NAMES, SIGNATURE_INK, SIGNATURE_SIDE, STAGE } from './looks';
 export { sharePath, storyPath } from './paths';
+export { PREVIEW_SIZE, previewSvg, STORY_SIZE, storySvg } from './posters';
+export { CARD_FONTS } from './text/lettering';
+export { achievement, cardName, TAGLINE } from './wording';
