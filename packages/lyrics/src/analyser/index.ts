@@ -1,2 +1,3 @@
+export { refuseOversized } from './limits';
 export { loadAnalyser } from './loadAnalyser';
 export type * from './types';

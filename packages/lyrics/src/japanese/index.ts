@@ -1,4 +1,5 @@
 export * from './inlineReading';
 export * from './kana';
+export * from './numerals';
 export * from './oldKanji';
 export * from './script';

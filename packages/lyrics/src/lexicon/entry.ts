@@ -1,4 +1,4 @@
-import type { Jlpt } from '@hansojeol/study';
+import { JLPT_LEVELS, type Jlpt } from '@hansojeol/study';
 
 export const PARTS_OF_SPEECH = [
   'noun',
@@ -46,3 +46,6 @@ export const isGrammar = (pos: PartOfSpeech) => pos === 'auxiliary' || pos.endsW
 
 export const isAffix = (pos: PartOfSpeech) =>
   pos === 'prefix' || pos === 'suffix' || pos === 'counter';
+
+/** 0 for N5, up to 5 for a word with no level. */
+export const difficultyOf = (entry: LexiconEntry) => JLPT_LEVELS.indexOf(entry.jlpt);

@@ -1,28 +1,48 @@
-import { readFile } from 'node:fs/promises';
-import { loadAnalyser } from '@hansojeol/lyrics/analyser';
+import { readFile, stat } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { loadAnalyser, refuseOversized, type Analyser } from '@hansojeol/lyrics/analyser';
 import { decodeText, readLyrics, type SourceLine } from '@hansojeol/lyrics/files';
 import { Refusal, SONG_LIMITS } from '@hansojeol/study';
 import { chunk } from 'es-toolkit';
 
+const MOST_RAW_LINES = 100_000;
+const MOST_MEGABYTES = 100;
+
+async function readBytes(file: string): Promise<Uint8Array> {
+  const refuse = (cause: unknown) => {
+    throw new Refusal('not_found', `${file} 파일을 열 수 없어요.`, { cause });
+  };
+  const { size } = await stat(file).catch(refuse);
+  if (size > MOST_MEGABYTES * 2 ** 20) {
+    throw new Refusal('too_large', `${MOST_MEGABYTES}MB가 넘는 파일은 분석할 수 없어요.`);
+  }
+  return readFile(file).catch(refuse);
+}
+
 function rawLines(bytes: Uint8Array): SourceLine[] {
   const texts = decodeText(bytes)
-    .replace(/\r?\n$/, '')
-    .split(/\r?\n/);
+    .normalize('NFC')
+    .split(/\r\n|[\r\n]/);
+  if (texts.at(-1) === '') texts.pop();
+  refuseOversized(texts, MOST_RAW_LINES);
   return texts.map(text => ({ text, translationKo: '', startMs: null, endMs: null }));
 }
 
-export async function analyze(file: string, { raw = false }): Promise<void> {
-  const bytes = await readFile(file).catch((cause: unknown) => {
-    throw new Refusal('not_found', `${file} 파일을 열 수 없어요.`, { cause });
-  });
-  const lines = raw ? rawLines(bytes) : readLyrics(bytes);
-  const analyser = await loadAnalyser();
+function* asJsonLines(analyser: Analyser, lines: SourceLine[]) {
   for (const batch of chunk(lines, SONG_LIMITS.lines)) {
-    console.log(
-      analyser
-        .analyse(batch)
-        .map(line => JSON.stringify(line))
-        .join('\n'),
-    );
+    yield analyser
+      .analyse(batch)
+      .map(line => `${JSON.stringify(line)}\n`)
+      .join('');
   }
+}
+
+export async function analyze(file: string, { raw = false }): Promise<void> {
+  const bytes = await readBytes(file);
+  const lines = raw ? rawLines(bytes) : readLyrics(bytes);
+  const output = asJsonLines(await loadAnalyser(), lines);
+  await pipeline(output, process.stdout).catch((error: NodeJS.ErrnoException) => {
+    // A reader such as `head` has seen enough.
+    if (error.code !== 'EPIPE') throw error;
+  });
 }

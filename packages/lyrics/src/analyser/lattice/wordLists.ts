@@ -1,0 +1,105 @@
+import type { Dictionary } from '../../dictionary';
+import { hasHiragana, hasKanji, vowelOf, withModernKanji } from '../../japanese';
+import {
+  difficultyOf,
+  isAffix,
+  isVerb,
+  spellingsOf,
+  type Lexicon,
+  type LexiconEntry,
+  type PartOfSpeech,
+} from '../../lexicon';
+import { prefixesOf, type WordList } from './wordSource';
+
+// Costs are on IPADIC's scale, where an everyday noun is about 5,500 and a verb about 7,500.
+const USUAL_COST = 6500;
+const COSTS: Partial<Record<PartOfSpeech, number>> = {
+  conjunction: 8000,
+  name: 8000,
+  expression: 9000,
+  prefix: 10000,
+  suffix: 10500,
+  counter: 11000,
+};
+
+function listedCost(spelling: string, entry: LexiconEntry): number {
+  const usual = isVerb(entry.pos) ? 8500 : (COSTS[entry.pos] ?? USUAL_COST);
+  if (spelling.length === 1)
+    return usual + (hasKanji(spelling) ? 1500 : 3500) + 300 * difficultyOf(entry);
+  if (hasKanji(spelling) || !hasHiragana(spelling)) return usual - 500;
+  // Long runs of kana rarely spell a word by chance, and easy words are the ones left in kana.
+  const unlisted = spellingsOf(entry).includes(spelling) ? 0 : 1200;
+  return usual + unlisted + 300 * difficultyOf(entry) - 400 * Math.min(spelling.length - 2, 4);
+}
+
+/** Whether lyrics might spell the entry in hiragana although it does not list that spelling. */
+const mayBeInKana = (entry: LexiconEntry) =>
+  !isAffix(entry.pos) &&
+  !spellingsOf(entry).includes(entry.reading) &&
+  difficultyOf(entry) <= 2 * (entry.reading.length - 1);
+
+const spellingPrefixes = (entries: LexiconEntry[]) =>
+  prefixesOf(entries.flatMap(entry => [entry.reading, ...spellingsOf(entry).map(withModernKanji)]));
+
+export function shippedWords(entries: LexiconEntry[], lexicon: Lexicon): WordList {
+  const prefixes = spellingPrefixes(entries);
+  return {
+    hasPrefix: prefix => prefixes.has(prefix),
+    spelled: spelling =>
+      [...lexicon.spelled(spelling), ...lexicon.read(spelling).filter(mayBeInKana)].map(entry => ({
+        reading: entry.reading,
+        pos: entry.pos,
+        cost: listedCost(spelling, entry),
+      })),
+  };
+}
+
+/** The editor's words undercut all others, except that 光(こう) must not capture every 光. */
+export function ownWords(entries: LexiconEntry[], lexicon: Lexicon): WordList {
+  const prefixes = spellingPrefixes(entries);
+  const discount = (spelling: string) => {
+    const weight = hasKanji(spelling) || !hasHiragana(spelling) ? 7000 : 2500;
+    return weight * (spelling.length - 1);
+  };
+  return {
+    hasPrefix: prefix => prefixes.has(prefix),
+    spelled: spelling =>
+      lexicon.spelled(spelling).map(entry => ({
+        reading: entry.reading,
+        pos: entry.pos,
+        cost: listedCost(spelling, entry) - discount(spelling),
+        entry,
+      })),
+  };
+}
+
+/** Kanji with okurigana. JMdict's phrases, which hold particles, are better read word by word. */
+const SINGLE_WORD =
+  /^\p{sc=Han}+(?:[いきぎしちびみりえけげせてべめれっ]\p{sc=Han}+)?(?:[^\P{sc=Hira}はがをにのともでへ]\p{sc=Hira}{0,3})?$/u;
+
+function guessPartsOfSpeech(spelling: string, reading: string): PartOfSpeech[] {
+  if (/[すず]る$/.test(spelling)) return ['irregular-verb'];
+  if (spelling.endsWith('る') && /[ie]/.test(vowelOf(reading.slice(-2, -1)) ?? '')) {
+    return hasKanji(spelling.slice(-2)) && reading.length > 2 ? ['godan'] : ['ichidan'];
+  }
+  if (/[うくぐすつぬぶむる]$/.test(spelling)) return ['godan'];
+  if (spelling.endsWith('い')) return ['i-adjective', 'noun'];
+  if (spelling.endsWith('か')) return ['na-adjective'];
+  return /[たてだなばず]$/.test(spelling) ? [] : ['noun'];
+}
+
+/** The last resort before guessing, so it is priced above every other word. */
+export function dictionaryWords(dictionary: Dictionary): WordList {
+  return {
+    hasPrefix: prefix => hasKanji(prefix.slice(0, 2)) && dictionary.hasPrefix(prefix),
+    spelled: spelling =>
+      (SINGLE_WORD.test(spelling) ? dictionary.spelled(spelling) : []).flatMap(
+        ({ reading, isCommon }) =>
+          guessPartsOfSpeech(spelling, reading).map(pos => ({
+            reading,
+            pos,
+            cost: isCommon ? 12000 : 13500,
+          })),
+      ),
+  };
+}

@@ -1,0 +1,91 @@
+import { memoize } from 'es-toolkit';
+import { GAP, is, type Piece } from '../morpheme';
+import {
+  AFTER_NA_ADJECTIVE,
+  AFTER_TE,
+  CONNECTIVE,
+  ENDINGS,
+  FINAL_FORMS,
+  NEGATIVE,
+  PASSIVE,
+  POTENTIAL,
+  SPECIAL_ENDINGS,
+} from '../rules/endings';
+
+/** What one tap selects: a head with its endings. */
+export interface Word {
+  head: Piece;
+  endings: Piece[];
+  /** Where it ends, with any stretched sound that trails it. */
+  end: number;
+  forms: string[];
+}
+
+const TRAILING_SOUND = /^[ー〜っッぁぃぅぇぉァィゥェォ]+$/;
+const COPULA = /特殊・(ダ|デス)/;
+
+function endingName(last: Piece, next: Piece): string | undefined {
+  const { spelling, base, tag, conjugation } = next.morpheme;
+  if (!last.morpheme.form) {
+    const takesIn =
+      is(last, /^名詞,(形容動詞語幹|接尾,助動詞語幹)/) && is(next, /^助動詞|副詞化|接尾/);
+    return takesIn ? AFTER_NA_ADJECTIVE.get(spelling) : undefined;
+  }
+  if (base === 'う' && COPULA.test(last.morpheme.conjugation)) return '추측';
+  if (spelling === 'でし' && last.morpheme.base === 'ん') return '';
+  if (base === 'ない' && last.morpheme.form === '連用テ接続') return NEGATIVE;
+  const kind = `${spelling} ${conjugation}`;
+  const special = SPECIAL_ENDINGS.find(([pattern]) => pattern.test(kind));
+  return (
+    special?.[1] ??
+    ENDINGS.find(([pattern, names]) => names.has(base) && pattern.test(tag))?.[1].get(base)
+  );
+}
+
+/** られる is passive or potential. It is nearly always potential when denied, and always without its ら. */
+function passiveName(last: Piece, next: Piece, after?: Piece): string {
+  if (!/^(一段|カ変)/.test(last.morpheme.conjugation) || is(last, /接尾/)) return PASSIVE;
+  const isDenied =
+    /^(ない|ぬ|ん|ます)$/.test(after?.morpheme.base ?? '') &&
+    after?.morpheme.spelling !== 'ます' &&
+    after?.morpheme.spelling !== 'まし';
+  return isDenied || next.morpheme.base === 'れる' || is(last, /非自立/)
+    ? POTENTIAL
+    : `${PASSIVE}·${POTENTIAL}`;
+}
+
+/** Adds the piece to the word if it is one of its endings. */
+function takeEnding(word: Word, next: Piece, after?: Piece): boolean {
+  const last = word.endings.at(-1) ?? word.head;
+  const helper = word.forms.at(-1) === CONNECTIVE && AFTER_TE.get(next.morpheme.base);
+  const name = helper || endingName(last, next);
+  if (name === undefined) return false;
+  if (helper) word.forms.pop();
+  if (name) word.forms.push(name === PASSIVE ? passiveName(last, next, after) : name);
+  word.endings.push(next);
+  return true;
+}
+
+const finalFormName = memoize(
+  (kind: string) => FINAL_FORMS.find(([pattern]) => pattern.test(kind))?.[1],
+);
+
+/** Gathers morphemes into words, names the steps of each inflection and leaves the gaps out. */
+export function groupWords(pieces: Piece[]): Word[] {
+  const words: Word[] = [];
+  pieces.forEach((piece, index) => {
+    const word = words.at(-1);
+    const continues =
+      word?.end === piece.start &&
+      (TRAILING_SOUND.test(piece.morpheme.spelling) || takeEnding(word, piece, pieces[index + 1]));
+    if (continues) word.end = piece.end;
+    else if (piece.morpheme.tag !== GAP)
+      words.push({ head: piece, endings: [], end: piece.end, forms: [] });
+  });
+  for (const { head, endings, forms } of words) {
+    const { tag, form } = (endings.at(-1) ?? head).morpheme;
+    const name = form && finalFormName(`${tag} ${form}`);
+    if (name) forms.push(name);
+  }
+  return words;
+}

@@ -1,0 +1,75 @@
+import { furiganaOf } from '../../furigana';
+import { hasKanji, scriptOf, toHiragana, withoutBracketedKana } from '../../japanese';
+import { isGrammar, type Match } from '../../lexicon';
+import { is, matchOf, UNKNOWN, type Context, type Piece } from '../morpheme';
+import { HOMOPHONE_CLUES } from '../rules/homophones';
+import type { AnalysedToken } from '../types';
+import { okuriganaOf } from './chooseReadings';
+import { doubtAbout } from './doubtAbout';
+import type { Word } from './groupWords';
+import type { NormalisedLine } from './normalise';
+import { surroundings } from './step';
+
+const asSung = (kana: string) => toHiragana(kana).replaceAll('〜', 'ー');
+
+/** Kanji sound as the dictionary says, and kana as they are written: 届け〜 is とどけー. */
+export function soundOf({ morpheme, start, end, sung }: Piece, text: string): string {
+  const written = text.slice(start, end);
+  if (sung) return sung;
+  if (!hasKanji(written) && !/\d/.test(written)) return asSung(written);
+  if (written === morpheme.spelling) return morpheme.reading;
+  const stem = morpheme.reading.slice(0, morpheme.reading.length - okuriganaOf(morpheme).length);
+  return stem + asSung(/[ぁ-ゖァ-ヴー〜]*$/.exec(written)?.[0] ?? '');
+}
+
+/** Of the words that the same kana spell, the one that the words around it point to. */
+function byClues(match: Match, { start, end }: Piece, text: string): Match {
+  if (!match.others.length) return match;
+  const around = surroundings(text, start, end);
+  const entry = [match.entry, ...match.others].find(({ lemma }) =>
+    HOMOPHONE_CLUES[lemma]?.test(around),
+  );
+  return entry ? { ...match, entry, others: [] } : match;
+}
+
+export function toToken(
+  word: Word,
+  source: string,
+  line: NormalisedLine,
+  context: Context,
+): AnalysedToken {
+  const { head } = word;
+  const { text, lexicon } = context;
+  const [charStart = 0, charEnd = 0] = [line.starts[head.start], line.ends[word.end - 1]];
+  const surface = source.slice(charStart, charEnd);
+  const tail = asSung(
+    word.endings.map(ending => soundOf(ending, text)).join('') +
+      text.slice((word.endings.at(-1) ?? head).end, word.end),
+  );
+  const reading = soundOf(head, text) + tail;
+
+  const isStrayKana =
+    head.morpheme.tag === UNKNOWN &&
+    !lexicon.spelled(head.morpheme.spelling).some(({ lemma }) => lemma === head.morpheme.spelling);
+  const found = isStrayKana ? undefined : matchOf(lexicon, head.morpheme);
+  const match = found && byClues(found, head, text);
+  const entry = match?.entry;
+
+  const token: AnalysedToken = {
+    surface,
+    lemma: entry?.lemma ?? head.morpheme.base,
+    reading,
+    lemmaReading: entry?.reading ?? head.morpheme.baseReading,
+    meaningKo: entry?.meaningKo ?? '',
+    jlpt: entry?.jlpt ?? 'none',
+    script: scriptOf(withoutBracketedKana(surface)),
+    charStart,
+    charEnd,
+    isParticle: entry ? isGrammar(entry.pos) : is(head, /^助/),
+    furigana: furiganaOf(surface, reading),
+    forms: [...(match?.forms ?? []), ...word.forms],
+  };
+  const doubt = token.isParticle ? undefined : doubtAbout(head, match, tail, context);
+  if (doubt) token.doubt = doubt;
+  return token;
+}

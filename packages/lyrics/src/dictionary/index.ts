@@ -1,0 +1,1 @@
+export { loadDictionary, type Dictionary, type DictionaryWord } from './loadDictionary';

@@ -1,0 +1,89 @@
+import type { Dictionary } from '../dictionary';
+import { hasKanji, kanjiIn, toHiragana, withModernKanji } from '../japanese';
+import { isAffix, isGrammar, spellingsOf, type LexiconEntry } from './entry';
+
+export interface Lexicon {
+  /** The entries that have this spelling as their lemma or as a variant. */
+  spelled(spelling: string): LexiconEntry[];
+  read(reading: string): LexiconEntry[];
+  /** The entries of which this is a spelling with kanji that they do not list. */
+  respelled(spelling: string, reading: string): LexiconEntry[];
+}
+
+function indexBy(entries: LexiconEntry[], keysOf: (entry: LexiconEntry) => string[]) {
+  const index = new Map<string, LexiconEntry[]>();
+  for (const entry of entries) {
+    for (const key of keysOf(entry)) {
+      const others = index.get(key);
+      if (!others) index.set(key, [entry]);
+      else if (!others.includes(entry)) others.push(entry);
+    }
+  }
+  return (key: string) => index.get(key) ?? [];
+}
+
+export function createLexicon(entries: LexiconEntry[], dictionary: Dictionary): Lexicon {
+  const read = indexBy(entries, entry => [entry.reading]);
+  const wordIds = (spelling: string, reading: string) =>
+    dictionary.spelled(spelling).flatMap(word => (word.reading === reading ? word.id : []));
+
+  return {
+    spelled: indexBy(entries, entry => spellingsOf(entry).map(withModernKanji)),
+    read,
+    respelled(spelling, reading) {
+      const homophones = read(reading);
+      if (!homophones.length) return [];
+      const ids = wordIds(spelling, reading);
+      // Other okurigana (終る), kana for a kanji (夕やけ), or another kanji in JMdict (泪).
+      const isSameWord = (listed: string) =>
+        kanjiIn(spelling).every(kanji => listed.includes(kanji)) ||
+        (hasKanji(listed) && wordIds(listed, reading).some(id => ids.includes(id)));
+      return homophones.filter(entry => spellingsOf(entry).some(isSameWord));
+    },
+  };
+}
+
+const isSameEntry = (a: LexiconEntry, b: LexiconEntry) =>
+  a.lemma === b.lemma &&
+  a.reading === b.reading &&
+  isAffix(a.pos) === isAffix(b.pos) &&
+  isGrammar(a.pos) === isGrammar(b.pos);
+
+const tidy = (entry: LexiconEntry): LexiconEntry => ({
+  ...entry,
+  lemma: entry.lemma.normalize('NFKC'),
+  reading: toHiragana(entry.reading.normalize('NFKC')),
+  variants: entry.variants.map(variant => variant.normalize('NFKC')),
+});
+
+/**
+ * Lays the editor's entries over the shipped ones. One that repeats a shipped word replaces its
+ * meaning and level under every spelling; the rest are `added`.
+ */
+export function withOwnEntries(
+  shipped: Lexicon,
+  ownEntries: LexiconEntry[],
+  dictionary: Dictionary,
+) {
+  const entries = ownEntries.map(tidy);
+  const own = createLexicon(entries, dictionary);
+  const revised = (entry: LexiconEntry) => {
+    const revision = own.read(entry.reading).find(other => isSameEntry(entry, other));
+    return revision ? { ...entry, jlpt: revision.jlpt, meaningKo: revision.meaningKo } : entry;
+  };
+  const merged = (find: (lexicon: Lexicon) => LexiconEntry[]) => {
+    const known = find(shipped);
+    const others = find(own).filter(entry => !known.some(other => isSameEntry(entry, other)));
+    return [...others, ...known.map(revised)];
+  };
+  const lexicon: Lexicon = {
+    spelled: spelling => merged(each => each.spelled(spelling)),
+    read: reading => merged(each => each.read(reading)),
+    respelled: (spelling, reading) => merged(each => each.respelled(spelling, reading)),
+  };
+  const isShipped = (entry: LexiconEntry) =>
+    spellingsOf(entry).every(spelling =>
+      shipped.spelled(withModernKanji(spelling)).some(other => isSameEntry(entry, other)),
+    );
+  return { lexicon, added: entries.filter(entry => !isShipped(entry)) };
+}

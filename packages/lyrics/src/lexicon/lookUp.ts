@@ -1,0 +1,84 @@
+import { hasKanji, hasKatakana } from '../japanese';
+import type { Lexicon } from './createLexicon';
+import { DERIVATIONS } from './derivations';
+import {
+  difficultyOf,
+  isAffix,
+  isGrammar,
+  isVerb,
+  type LexiconEntry,
+  type PartOfSpeech,
+} from './entry';
+
+/** A word in its dictionary form. */
+export interface Query {
+  spelling: string;
+  reading: string;
+  /** What it could be where it stands, likeliest first. */
+  pos: PartOfSpeech[];
+}
+
+export interface Match {
+  entry: LexiconEntry;
+  /** The other entries that fit, likeliest first. */
+  others: LexiconEntry[];
+  /** The steps from the entry to the word asked for: 가능 for 笑える. */
+  forms: string[];
+}
+
+const inflects = (pos: PartOfSpeech) => isVerb(pos) || pos === 'i-adjective';
+
+function entriesFor(lexicon: Lexicon, { spelling, reading, pos }: Query): LexiconEntry[] {
+  const listed = lexicon.spelled(spelling);
+  if (hasKanji(spelling)) {
+    const exact = listed.filter(entry => entry.reading === reading);
+    return exact.length ? exact : lexicon.respelled(spelling, reading);
+  }
+  // The verb かえる is never the frog, and the loanword ソウ is no 層.
+  const fitting = listed.filter(
+    entry =>
+      entry.lemma === spelling ||
+      pos.includes(entry.pos) ||
+      !(inflects(entry.pos) || pos.some(inflects)),
+  );
+  if (hasKatakana(spelling)) return fitting;
+  const homophones = lexicon.read(reading).filter(entry => pos.includes(entry.pos));
+  return [
+    ...fitting,
+    ...homophones.filter(({ lemma }) => !fitting.some(entry => entry.lemma === lemma)),
+  ];
+}
+
+function unlikeliness(entry: LexiconEntry, { spelling, pos }: Query): number {
+  const place = pos.indexOf(entry.pos);
+  const misfit = isAffix(entry.pos) || isGrammar(entry.pos) || pos.some(isGrammar) ? 20 : 7;
+  const unlisted = entry.variants.includes(spelling) ? 2.5 : 9;
+  return (
+    (place < 0 ? misfit : Math.min(place * 4.5, 5)) +
+    (entry.lemma === spelling ? 0 : unlisted) +
+    difficultyOf(entry)
+  );
+}
+
+function best(entries: LexiconEntry[], query: Query, forms: string[]): Match | undefined {
+  const [entry, ...others] = entries.sort(
+    (a, b) => unlikeliness(a, query) - unlikeliness(b, query),
+  );
+  return entry && { entry, others, forms };
+}
+
+function derived(lexicon: Lexicon, { spelling, reading, pos }: Query): Match | undefined {
+  for (const { of, shape, undo, from, form } of DERIVATIONS) {
+    if (!pos.some(each => of.includes(each)) || !shape.test(reading)) continue;
+    const source = { spelling: undo(spelling), reading: undo(reading), pos: from };
+    // Cutting into kanji would turn 未知 into 満つ.
+    if (hasKanji(spelling) && !hasKanji(source.spelling)) continue;
+    const entries = entriesFor(lexicon, source).filter(entry => from.includes(entry.pos));
+    if (entries.length) return best(entries, source, form ? [form] : []);
+  }
+  return undefined;
+}
+
+/** The entry for a word under any of its spellings, or else the entry that it derives from. */
+export const lookUp = (lexicon: Lexicon, query: Query) =>
+  best(entriesFor(lexicon, query), query, []) ?? derived(lexicon, query);
