@@ -48,6 +48,8 @@ CREATE TABLE "songs" (
 	"title" text NOT NULL,
 	"title_key" text NOT NULL,
 	"aliases" text[] DEFAULT '{}' NOT NULL,
+	"title_heads" text[] DEFAULT '{}' NOT NULL,
+	"is_imported" boolean DEFAULT false NOT NULL,
 	"genre" text DEFAULT 'other' NOT NULL,
 	"artwork_id" text,
 	"video_id" text,
@@ -80,8 +82,10 @@ CREATE TABLE "karaoke_releases" (
 	"chain_song_no" text NOT NULL,
 	"title" text NOT NULL,
 	"artist" text NOT NULL,
+	"title_ko" text DEFAULT '' NOT NULL,
+	"artist_ko" text DEFAULT '' NOT NULL,
 	"release_date" date NOT NULL,
-	"song_id" uuid,
+	"song_id" uuid NOT NULL,
 	CONSTRAINT "karaoke_releases_chain_chain_song_no_pk" PRIMARY KEY("chain","chain_song_no")
 );
 --> statement-breakpoint
@@ -126,8 +130,10 @@ ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_song_id_songs_id_fk" FOREI
 ALTER TABLE "study_events" ADD CONSTRAINT "study_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_rows" ADD CONSTRAINT "study_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "songs_title_heads_index" ON "songs" USING gin ("title_heads") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "song_requests_song_id_index" ON "song_requests" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "word_reports_song_id_index" ON "word_reports" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "karaoke_releases_song_id_index" ON "karaoke_releases" USING btree ("song_id");--> statement-breakpoint
+CREATE INDEX "karaoke_releases_release_date_chain_chain_song_no_index" ON "karaoke_releases" USING btree ("release_date","chain","chain_song_no");--> statement-breakpoint
 CREATE INDEX "study_rows_user_id_version_index" ON "study_rows" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "study_rows_learners_of_song" ON "study_rows" USING btree ("id") WHERE "study_rows"."kind" = 'study';

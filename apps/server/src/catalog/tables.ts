@@ -1,5 +1,15 @@
 import type { Genre, LyricLine } from '@hansojeol/study';
-import { integer, json, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { bytes, instant } from '../database/columns';
 
 export const artists = pgTable('artists', {
@@ -26,6 +36,10 @@ export const songs = pgTable(
     title: text().notNull(),
     titleKey: text().notNull(),
     aliases: text().array().notNull().default([]),
+    /** See `titleHeadsOf`: how a karaoke row finds the songs that it may mean. */
+    titleHeads: text().array().notNull().default([]),
+    /** Made from a karaoke row, and never yet saved by an editor. */
+    isImported: boolean().notNull().default(false),
     genre: text().$type<Genre>().notNull().default('other'),
     artworkId: text().references(() => artworks.id),
     videoId: text(),
@@ -37,7 +51,10 @@ export const songs = pgTable(
     /** Raise it with any change to the song's detail: every cache is keyed on it. */
     revision: integer().notNull().default(1),
   },
-  table => [unique().on(table.artistId, table.titleKey)],
+  table => [
+    unique().on(table.artistId, table.titleKey),
+    index().using('gin', table.titleHeads).with({ fastupdate: false }),
+  ],
 );
 
 export const lyricVersions = pgTable(

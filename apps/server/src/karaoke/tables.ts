@@ -10,8 +10,17 @@ export const karaokeReleases = pgTable(
     /** As the chain lists it, and so is the artist. */
     title: text().notNull(),
     artist: text().notNull(),
+    /** The list's own Hangul spellings, where it has them. */
+    titleKo: text().notNull().default(''),
+    artistKo: text().notNull().default(''),
     releaseDate: date().notNull(),
-    songId: uuid().references(() => songs.id),
+    songId: uuid()
+      .notNull()
+      .references(() => songs.id),
   },
-  table => [primaryKey({ columns: [table.chain, table.chainSongNo] }), index().on(table.songId)],
+  table => [
+    primaryKey({ columns: [table.chain, table.chainSongNo] }),
+    index().on(table.songId),
+    index().on(table.releaseDate, table.chain, table.chainSongNo),
+  ],
 );

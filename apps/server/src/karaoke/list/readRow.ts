@@ -1,0 +1,90 @@
+import { field, SONG_LIMITS } from '@hansojeol/study';
+import { REQUIRED, type Column, type Columns } from './columns';
+import type { ListedDate } from './dates';
+import { quoted, RowFault } from './rowFault';
+import type { Cell } from './sheet';
+
+export interface ListedSong {
+  chainSongNo: string;
+  /** As listed, and so is the artist. */
+  title: string;
+  artist: string;
+  /** The rest is empty where the list has no such column. */
+  titleKo: string;
+  artistKo: string;
+  country: string;
+  writers: string;
+}
+
+export interface RowPlace {
+  /** Only in a workbook of several sheets. */
+  sheet?: string;
+  row: number;
+}
+
+export type ListedRow = RowPlace & ListedSong & ListedDate;
+
+const EXCEL_ERROR = /^#(?:NAME\?|REF!|VALUE!|N\/A|DIV\/0!|ERROR)/;
+const REMARK =
+  /^(?:[※*#]|(?:총|합\s*계|소계|총계|총합|계|전체|출처|비고|(?:grand |sub)?total|sum|source)(?!\p{L}))/iu;
+
+export const textIn = (cells: Cell[], index = -1) => String(cells[index] ?? '');
+
+/** Also as a spreadsheet formats a number: 52,503 and 52503.0. */
+export function songNumberIn(text: string): string | undefined {
+  const parts = /^(?:no\.? ?|#)?(\d{1,8}|\d{1,3}[,. ']\d{3})(?:[.,]00?)? ?번?$/i.exec(
+    text.normalize('NFKC'),
+  );
+  return parts?.[1]?.replace(/\D/g, '');
+}
+
+/** A heading, rule, total or footnote. A song that merely lacks a cell is none of these. */
+export function isRemark(cells: Cell[], columns: Columns): boolean {
+  const filled = cells.map(String).filter(text => /[\p{L}\p{N}]/u.test(text));
+  const has = (column: Column) => /\p{L}/u.test(textIn(cells, columns[column]));
+  if (has('title') && has('artist') && !/^\d+ ?[곡건]$/.test(filled.at(-1) ?? '')) return false;
+  if (REMARK.test(filled[0] ?? '')) return true;
+  const isNumbered = songNumberIn(textIn(cells, columns.chainSongNo)) !== undefined;
+  return filled.length <= 1 && !isNumbered && (columns.title === 0 || !has('title'));
+}
+
+function nameIn(cell: Cell, label: string): string {
+  if (cell instanceof Date || EXCEL_ERROR.test(cell)) {
+    const became = cell instanceof Date ? '날짜' : '수식 오류';
+    throw new RowFault(
+      `${label} 칸이 엑셀에서 ${became}로 바뀌었으니 텍스트로 다시 입력해 주세요.`,
+    );
+  }
+  if (cell.length > SONG_LIMITS.nameLength) {
+    throw new RowFault(`${label} 칸이 ${SONG_LIMITS.nameLength}자를 넘어요.`);
+  }
+  if (cell.includes('\ufffd') || !field.isStorable(cell)) {
+    throw new RowFault(`${label} 칸의 글자가 깨져 있어요.`);
+  }
+  return cell;
+}
+
+export function readSong(cells: Cell[], columns: Columns): ListedSong {
+  const text = (column: Column) => textIn(cells, columns[column]);
+  function required(column: keyof typeof REQUIRED) {
+    const cell = cells[columns[column] ?? -1];
+    if (!cell) throw new RowFault(`${REQUIRED[column]} 칸이 비어 있어요.`);
+    return nameIn(cell, REQUIRED[column]);
+  }
+
+  const chainSongNo = songNumberIn(required('chainSongNo'));
+  if (!chainSongNo) {
+    throw new RowFault(
+      `곡번호(${quoted(text('chainSongNo'))})가 여덟 자리 이하의 숫자가 아니에요.`,
+    );
+  }
+  return {
+    chainSongNo,
+    title: required('title'),
+    artist: required('artist'),
+    titleKo: nameIn(text('titleKo'), '한글 제목'),
+    artistKo: nameIn(text('artistKo'), '한글 가수명'),
+    country: text('country'),
+    writers: `${text('lyricist')} ${text('composer')}`.trim(),
+  };
+}

@@ -1,0 +1,45 @@
+import { decodeText } from '@hansojeol/lyrics/files';
+import { Refusal } from '@hansojeol/study';
+import { sumBy } from 'es-toolkit';
+import { delimitedSheet } from './delimited';
+import { jsonSheet } from './json';
+import type { Sheet } from './sheet';
+
+const MOST_MEGABYTES = 50;
+export const MAX_LIST_BYTES = MOST_MEGABYTES * 1_000_000;
+const MOST_ROWS = 200_000;
+
+const ZIP_SIGNATURE = '504b0304';
+/** Both an .xls file and a workbook with a password. */
+const OLD_OFFICE_SIGNATURE = 'd0cf11e0';
+
+async function sheetsOf(file: Buffer): Promise<Sheet[]> {
+  const signature = file.toString('hex', 0, 4);
+  if (signature === ZIP_SIGNATURE) return (await import('./workbook')).workbookSheets(file);
+  if (signature === OLD_OFFICE_SIGNATURE) {
+    const message = '예전 형식(xls)이거나 암호가 걸린 파일이니 암호 없는 xlsx로 저장해 주세요.';
+    throw new Refusal('invalid', message);
+  }
+  const text = file.length > 0 ? decodeText(file) : '';
+  if (/^\s*<(?:!doctype|\?xml|html|meta|table)/i.test(text)) {
+    throw new Refusal('invalid', '웹 페이지는 읽을 수 없으니 표를 xlsx나 CSV로 저장해 주세요.');
+  }
+  // A title row may open with a bracket too: [TJ] 5월 신곡.
+  const isJson = /^\s*(?:\{\s*["}]|\[\s*[{\]])/.test(text);
+  return [isJson ? jsonSheet(text) : delimitedSheet(text, MOST_ROWS + 1)];
+}
+
+/** The filled rows of a file. Its content tells its format. */
+export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
+  if (bytes.length > MAX_LIST_BYTES) {
+    throw new Refusal('too_large', `목록 파일은 ${MOST_MEGABYTES}MB까지 가져올 수 있어요.`);
+  }
+  const sheets = await sheetsOf(Buffer.from(bytes));
+  if (sumBy(sheets, sheet => sheet.rows.length) > MOST_ROWS) {
+    const message = `한 번에 ${MOST_ROWS.toLocaleString('ko')}행까지 가져올 수 있어요.`;
+    throw new Refusal('too_large', message);
+  }
+  return sheets
+    .map(sheet => ({ ...sheet, rows: sheet.rows.filter(row => row.cells.some(Boolean)) }))
+    .filter(sheet => sheet.rows.length > 0);
+}

@@ -1,0 +1,33 @@
+import { desc, eq, sql, type SQL } from 'drizzle-orm';
+import { songColumns } from '../../catalog/songs';
+import { artists, songs } from '../../catalog/tables';
+import type { Queries } from '../../database/connect';
+import { titleHeadsOf } from './titles';
+
+/** Songs under all their names. Those with an analysis come first, and so win a tie. */
+export const knownSongs = (db: Queries, where: SQL | undefined) =>
+  db
+    .select({
+      id: songs.id,
+      title: songs.title,
+      artist: artists.name,
+      aliases: songs.aliases,
+      artistAliases: artists.aliases,
+      hasAnalysis: songColumns.hasAnalysis,
+      isImported: songs.isImported,
+    })
+    .from(songs)
+    .innerJoin(artists, eq(artists.id, songs.artistId))
+    .where(where)
+    .orderBy(desc(songColumns.hasAnalysis), songs.isImported, songs.id);
+
+export type KnownSong = Awaited<ReturnType<typeof knownSongs>>[number];
+
+/** Every song that one of these titles could mean, and some more. */
+export const songsTitledLike = (db: Queries, titles: string[]) =>
+  knownSongs(
+    db,
+    sql`${songs.id} in (
+      select alike.id from unnest(${sql.param(titleHeadsOf(titles))}::text[]) head
+      join ${songs} alike on alike.title_heads @> array[head])`,
+  );

@@ -1,0 +1,109 @@
+import { CHAIN_NAMES, isLocalDate, Refusal, type Chain, type LocalDate } from '@hansojeol/study';
+import { chainNamedIn, columnsOf, listsBothChains, missingColumns } from './list/columns';
+import { dateReader } from './list/dates';
+import { isRemark, readSong, textIn, type ListedRow, type RowPlace } from './list/readRow';
+import { readSheets } from './list/readSheets';
+import { RowFault } from './list/rowFault';
+import { sectionsOf, type Section } from './list/sections';
+import type { Cell } from './list/sheet';
+
+export interface ListOptions {
+  chain: Chain;
+  /** Dates the rows that lack a day. */
+  date?: LocalDate;
+}
+
+export interface RowError extends RowPlace {
+  message: string;
+}
+
+export interface ReleaseList {
+  chain: Chain;
+  /** One for each song number. */
+  rows: ListedRow[];
+  errors: RowError[];
+}
+
+const JAPANESE_CHAINS = /^(?:joysound|dam)$/i;
+
+export const placeOf = ({ sheet, row }: RowPlace) => `${sheet ? `'${sheet}' 시트 ` : ''}${row}행`;
+
+function readSection({ sheet, header, body }: Section, { chain, date }: ListOptions) {
+  const columns = columnsOf(header.cells, body, chain);
+  const missing = missingColumns(columns).join(', ');
+  if (missing) {
+    const place = placeOf({ sheet, row: Math.max(header.number, 1) });
+    throw new Refusal('invalid', `${place}: ${CHAIN_NAMES[chain]} 목록에 ${missing} 열이 없어요.`);
+  }
+  const dateCell = (cells: Cell[]) => cells[columns.date ?? -1] ?? '';
+  const dateColumn = body.map(({ cells }) => dateCell(cells));
+  const readDate = dateReader(dateColumn, date);
+  const mayLackNumber = listsBothChains(header.cells);
+
+  function isOfOtherChain(cells: Cell[]) {
+    const brand = textIn(cells, columns.brand);
+    if (JAPANESE_CHAINS.test(brand) || (chainNamedIn(brand) ?? chain) !== chain) return true;
+    return mayLackNumber && !/\p{N}/u.test(textIn(cells, columns.chainSongNo));
+  }
+
+  return body
+    .filter(({ cells }) => !isRemark(cells, columns) && !isOfOtherChain(cells))
+    .map(({ number: row, cells }): ListedRow | RowError => {
+      try {
+        if (cells.slice(header.cells.length).some(Boolean)) {
+          throw new RowFault('머리글보다 칸이 많으니 쉼표가 든 값은 큰따옴표로 묶어 주세요.');
+        }
+        return { sheet, row, ...readSong(cells, columns), ...readDate(dateCell(cells)) };
+      } catch (error) {
+        if (!(error instanceof RowFault)) throw error;
+        return { sheet, row, message: error.message };
+      }
+    });
+}
+
+function gather(chain: Chain, results: (ListedRow | RowError)[]): ReleaseList {
+  const rows = new Map<string, ListedRow>();
+  const errors: RowError[] = [];
+  const factsOf = (row: ListedRow) => [row.title, row.artist, row.releaseDate].join('\n');
+  for (const result of results) {
+    if ('message' in result) {
+      errors.push(result);
+      continue;
+    }
+    const first = rows.get(result.chainSongNo);
+    if (!first) rows.set(result.chainSongNo, result);
+    else if (factsOf(first) !== factsOf(result)) {
+      const message = `${placeOf(first)}과 곡번호(${first.chainSongNo})가 같은데 내용이 달라요.`;
+      errors.push({ sheet: result.sheet, row: result.row, message });
+    }
+  }
+  return { chain, rows: [...rows.values()], errors };
+}
+
+/** Reads CSV, TSV, xlsx or JSON. A file that is no list at all is refused. */
+export async function readReleaseList(bytes: Uint8Array, options: ListOptions) {
+  const { chain, date } = options;
+  if (date !== undefined && !isLocalDate(date)) {
+    throw new Refusal('invalid', '기준 날짜(--date)는 2026-11-18처럼 실제 있는 날짜로 써 주세요.');
+  }
+  const sheets = await readSheets(bytes);
+  const sections = sheets.flatMap(sectionsOf);
+  if (sheets.length > 0 && sections.length === 0) {
+    throw new Refusal('invalid', '곡번호, 곡명, 가수가 적힌 머리글 행을 찾을 수 없어요.');
+  }
+  const results = sections
+    .filter(({ sheet = '', body }) => body.length > 0 && (chainNamedIn(sheet) ?? chain) === chain)
+    .flatMap(section => readSection(section, options));
+  if (results.length === 0) {
+    throw new Refusal('invalid', `파일에 ${CHAIN_NAMES[chain]} 곡이 하나도 없어요.`);
+  }
+  return gather(chain, results);
+}
+
+/** Refuses a list with a bad row, naming the first. */
+export function refuseBadRows({ errors }: ReleaseList): void {
+  const [first] = errors;
+  if (!first) return;
+  const others = errors.length > 1 ? `(잘못된 ${errors.length}개 행 중 첫째)` : '';
+  throw new Refusal('invalid', `${placeOf(first)}${others}: ${first.message}`);
+}

@@ -1,0 +1,42 @@
+import type { ListedSong } from './list/readRow';
+import { leadArtistOf } from './matching/credits';
+import { splitTitle } from './matching/titles';
+
+export type Verdict = 'japanese' | 'notJapanese' | 'doubtful';
+
+const JAPAN = /^(?:jpn?|ja|japan(?:ese)?|j-?pop|일본.*|제이팝|日本.*)$/i;
+const ELSEWHERE =
+  /^(?:kor?|kr|korean?|k-?pop|eng?|english|usa?|chn|cn|zh|china|chinese|한국.*|가요|팝송|영어|중국.*)$/i;
+
+const KANA = /[ぁ-ゖァ-ヺｦ-ｯｱ-ﾝ]/;
+const HANGUL = /[가-힣]/;
+const HAN = /\p{sc=Han}/u;
+/** Common characters of Chinese titles and names that Japanese does not use. */
+const CHINESE =
+  /[你妳您她们們这這说吗嗎呢啊吧爱为从让还过给对时间见开关门问风飞马鸟龙鸣际东乐车长张刘陈杨赵邓孙华丽红绿蓝忆忧伤梦亲离难欢谁请谢话语词边远运进选头发无岁听兰汤赐铃热爷缘约终经线结续绝]/u;
+
+const outsideBrackets = (name: string) => name.replace(/(?<=.)[(（].*/, '');
+
+/**
+ * Whether a row is a Japanese song. Its number does not tell, and kanji may be Chinese. A list
+ * without writers gives no sign at all for a name in Latin letters, so the editor decides.
+ */
+export function verdictOf(row: ListedSong, isJapaneseArtist: boolean): Verdict {
+  if (JAPAN.test(row.country)) return 'japanese';
+  if (ELSEWHERE.test(row.country)) return 'notJapanese';
+
+  const title = outsideBrackets(row.title);
+  const artist = leadArtistOf(row.artist);
+  const tieIn = splitTitle(row.title).tieIn ?? '';
+  const everything = row.title + row.artist + row.writers;
+  if (KANA.test(title)) return 'japanese';
+  if (HANGUL.test(title)) return KANA.test(row.title + artist) ? 'doubtful' : 'notJapanese';
+  if (KANA.test(row.title + artist)) return 'japanese';
+  if (HANGUL.test(outsideBrackets(artist) + row.writers + tieIn)) {
+    return isJapaneseArtist || HAN.test(title) ? 'doubtful' : 'notJapanese';
+  }
+  if (isJapaneseArtist || KANA.test(row.writers)) return 'japanese';
+  if (CHINESE.test(everything)) return 'notJapanese';
+  if (HAN.test(title) && KANA.test(everything)) return 'japanese';
+  return 'doubtful';
+}
