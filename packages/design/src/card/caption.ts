@@ -8,6 +8,7 @@ const ARTIST_SIZE = 28;
 const ARTIST_LINE = 42;
 const TITLE_LEADING = 1.22;
 const FOOTER_SIZE = 24;
+const QUIETER = 0.84;
 
 interface Place {
   margin: number;
@@ -29,7 +30,14 @@ export function names(
     ...lines.map((line, index) =>
       lettering(line, { x, y: top + size * (1 + index * TITLE_LEADING), size, fill, align }),
     ),
-    lettering(byline, { x, y: top + titleHeight + 34, size: ARTIST_SIZE, fill, align }),
+    lettering(byline, {
+      x,
+      y: top + titleHeight + 34,
+      size: ARTIST_SIZE,
+      fill,
+      opacity: QUIETER,
+      align,
+    }),
   ].join('');
 }
 
@@ -45,6 +53,7 @@ export function footer(
     lettering(earnedOn.replaceAll('-', '.'), {
       ...type,
       x: margin + measure(name, FOOTER_SIZE) + 14,
+      opacity: QUIETER,
     }),
     wordmark({ ...type, x: CARD_SIZE.width - margin, align: 'right' }),
   ].join('');

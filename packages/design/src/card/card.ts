@@ -1,21 +1,21 @@
-import { artistCard } from './artistCard';
+import type { CardKind } from '@hansojeol/study';
+import { artistCard, LABEL } from './artistCard';
 import { CARD_SIZE, type CardFace } from './face';
 import { STAGE } from './looks';
 import { inset } from './shapes';
-import { songCard } from './songCard';
+import { songCard, WINDOW } from './songCard';
 import { boxAttributes, drawing, image, type Defs } from './svg';
 
 const LAYOUTS = { song: songCard, artist: artistCard };
 
 const SIGNATURE_BOX = { x: 40, y: 72, width: 470, height: 470 };
 const EDGE_OFFSETS = [
-  [-2, -2],
-  [2.5, -2],
-  [-2, 3],
-  [3, 3.5],
+  [0, -4],
+  [-4, 3],
+  [4.5, 3.5],
 ];
 
-/** The strokes, nudged four ways, mask a dark edge that keeps white ink legible on white art. */
+/** The strokes, nudged three ways, mask a dark edge that keeps white ink legible on white art. */
 function autograph(defs: Defs, href: string) {
   const strokes = defs.add('g', '', image(href, SIGNATURE_BOX));
   const area = boxAttributes(inset(SIGNATURE_BOX, -4));
@@ -26,6 +26,12 @@ function autograph(defs: Defs, href: string) {
   );
   return `<rect ${area} fill="${STAGE.background}" fill-opacity="0.85" mask="url(${edge})"/><use href="${strokes}"/>`;
 }
+
+/** How large a card draws its two square images, for a renderer that scales them beforehand. */
+export const imageSides = (kind: CardKind) => ({
+  artwork: kind === 'song' ? WINDOW.height : 2 * LABEL.r,
+  signature: SIGNATURE_BOX.width,
+});
 
 export const cardLayers = (defs: Defs, face: CardFace) => [
   ...LAYOUTS[face.kind](defs, face),

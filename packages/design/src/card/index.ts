@@ -1,9 +1,9 @@
-export { cardSvg } from './card';
+export { cardSvg, imageSides } from './card';
 export { coverSong } from './coverSong';
 export { emblemSvg } from './emblem';
 export { CARD_RADIUS, CARD_SIZE, type CardFace } from './face';
 export { GRADE_LOOKS, KIND_NAMES, SIGNATURE_INK, SIGNATURE_SIDE, STAGE } from './looks';
-export { sharePath, storyPath } from './paths';
-export { PREVIEW_SIZE, previewSvg, STORY_SIZE, storySvg } from './posters';
+export { imagePath, sharePath, storyPath, type CardImageName } from './paths';
+export { PREVIEW, previewSvg, STORY, storySvg } from './posters';
 export { CARD_FONTS } from './text/lettering';
 export { achievement, cardName, TAGLINE } from './wording';

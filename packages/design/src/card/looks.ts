@@ -1,5 +1,6 @@
 import type { CardGrade, CardKind } from '@hansojeol/study';
-import { circle, hexagon, ripples, star, streaks, sunburst, type Corner } from './shapes';
+import { streaks, sunburst, waves, type Pattern } from './patterns';
+import { circle, hexagon, star, type Corner } from './shapes';
 import type { Circle } from './svg';
 
 interface GradeLook {
@@ -15,7 +16,7 @@ interface GradeLook {
   lacquer: string;
   corner: Corner;
   medal: (around: Circle) => string;
-  pattern: (around: Circle) => string;
+  pattern: Pattern;
   sparkles: number;
 }
 
@@ -30,7 +31,7 @@ export const GRADE_LOOKS: Record<CardGrade, GradeLook> = {
     lacquer: '#24120D',
     corner: 'round',
     medal: circle,
-    pattern: ripples,
+    pattern: waves,
     sparkles: 0,
   },
   silver: {

@@ -1,14 +1,15 @@
 import { cardLayers } from './card';
-import { CARD_BOX, CARD_RADIUS, type CardFace } from './face';
+import { CARD_SIZE, type CardFace } from './face';
 import { GRADE_LOOKS, STAGE } from './looks';
+import { cardOutline } from './rim';
 import { circle, frame } from './shapes';
-import { drawing, fill, transformed, type Circle, type Defs, type Size } from './svg';
+import { drawing, fill, stroke, transformed, type Circle, type Defs, type Size } from './svg';
 import { lettering, type Setting } from './text/lettering';
 import { achievement, cardName, TAGLINE } from './wording';
 import { wordmark } from './wordmark';
 
-export const STORY_SIZE = { width: 1080, height: 1920 };
-export const PREVIEW_SIZE = { width: 1200, height: 630 };
+export const STORY = { width: 1080, height: 1920, cardScale: 1.2 };
+export const PREVIEW = { width: 1200, height: 630, cardScale: 0.64 };
 
 type Place = Omit<Setting, 'fill'>;
 
@@ -23,17 +24,16 @@ function stage(defs: Defs, { grade }: CardFace, size: Size, light: Circle) {
   return fill(frame({ x: 0, y: 0, ...size }), STAGE.background) + fill(circle(light), halo);
 }
 
-/** The card, tilted as if held up, with another from the collection behind it. */
+/** The card, with two more fanned out behind it as in a hand. */
 function heldCard(defs: Defs, face: CardFace, { x, y }: Circle, scale: number) {
-  const tilted = (degrees: number, ...layers: string[]) =>
-    transformed(
-      `translate(${x} ${y}) rotate(${degrees}) scale(${scale}) translate(${-CARD_BOX.width / 2} ${-CARD_BOX.height / 2})`,
-      ...layers,
-    );
-  const shadow = fill(frame({ ...CARD_BOX, x: 5, y: 9 }, CARD_RADIUS), '#000000', 0.3);
-  return (
-    tilted(4, fill(frame(CARD_BOX, CARD_RADIUS), GRADE_LOOKS[face.grade].shade)) +
-    tilted(-3, shadow, ...cardLayers(defs, face))
+  const { width, height } = CARD_SIZE;
+  const { shade, color } = GRADE_LOOKS[face.grade];
+  const back = fill(cardOutline(14), shade) + stroke(cardOutline(14), color, 2, 0.6);
+  return transformed(
+    `translate(${x} ${y}) scale(${scale}) translate(${-width / 2} ${-height / 2})`,
+    ...[-6, 6].map(degrees => transformed(`rotate(${degrees} ${width / 2} ${height})`, back)),
+    stroke(cardOutline(0), '#000000', 12, 0.3),
+    ...cardLayers(defs, face),
   );
 }
 
@@ -54,22 +54,22 @@ const signOff = ({ y, size, ...place }: Place) =>
 
 /** Instagram's own controls cover about 250 pixels at the top and at the bottom. */
 export function storySvg(face: CardFace): string {
-  const light = { x: 540, y: 1004, r: 860 };
-  return drawing(STORY_SIZE, defs => [
-    stage(defs, face, STORY_SIZE, light),
+  const light = { x: 540, y: 1000, r: 860 };
+  return drawing(STORY, defs => [
+    stage(defs, face, STORY, light),
     headline(face, { x: light.x, y: 280, size: 56, align: 'centre' }),
-    heldCard(defs, face, light, 1.16),
-    signOff({ x: light.x, y: 1610, size: 48, align: 'centre' }),
+    heldCard(defs, face, light, STORY.cardScale),
+    signOff({ x: light.x, y: 1612, size: 48, align: 'centre' }),
   ]);
 }
 
 /** KakaoTalk crops it to 2:1, so the card stands clear of the top and the bottom. */
 export function previewSvg(face: CardFace): string {
   const light = { x: 600, y: 315, r: 520 };
-  return drawing(PREVIEW_SIZE, defs => [
-    stage(defs, face, PREVIEW_SIZE, light),
-    headline(face, { x: 56, y: 274, size: 36 }),
-    heldCard(defs, face, light, 0.63),
-    signOff({ x: 1144, y: 308, size: 40, align: 'right' }),
+  return drawing(PREVIEW, defs => [
+    stage(defs, face, PREVIEW, light),
+    headline(face, { x: 48, y: 278, size: 34 }),
+    heldCard(defs, face, light, PREVIEW.cardScale),
+    signOff({ x: 1152, y: 308, size: 38, align: 'right' }),
   ]);
 }

@@ -45,25 +45,6 @@ export const sparkle = (around: Circle) =>
 export const wedge = (around: Circle, turn: number, spread: number) =>
   `M${around.x} ${around.y}L${pointOn(around, turn - spread / 2)}A${around.r} ${around.r} 0 0 1 ${pointOn(around, turn + spread / 2)}Z`;
 
-export const sunburst = (around: Circle) => repeat(36, ray => wedge(around, ray / 36, 1 / 72));
-
-const RING_GAP = 26;
-
-/** Each ring is a circle less a slightly smaller one, drawn the other way round. */
-export const ripples = ({ x, y, r }: Circle) =>
-  repeat(Math.floor(r / RING_GAP), ring => {
-    const inner = (ring + 1) * RING_GAP;
-    const hole = `M${x - inner} ${y}a${inner} ${inner} 0 1 1 ${2 * inner} 0a${inner} ${inner} 0 1 1 ${-2 * inner} 0Z`;
-    return circle({ x, y, r: inner + 5 }) + hole;
-  });
-
-/** Slanting bands, broad and fine by turns, like light on a sleeve of foil. */
-export const streaks = ({ x, y, r }: Circle) =>
-  repeat(Math.floor(r / 16), band => {
-    const breadth = band % 2 ? 8 : 42;
-    return `M${x - r + band * 64} ${y - r}h${breadth}l${-2 * r} ${2 * r}h${-breadth}Z`;
-  });
-
 const CORNERS = {
   round: (size: number) => `a${size} ${size} 0 0 1 `,
   cut: () => 'l',

@@ -1,16 +1,17 @@
 import { GRADE_THRESHOLDS, type CardGrade } from '@hansojeol/study';
 import { footer, names } from './caption';
 import { emblem } from './emblem';
-import { CARD_BOX, CARD_RADIUS, type CardFace } from './face';
+import { CARD_BOX, type CardFace } from './face';
 import { GRADE_LOOKS } from './looks';
 import { picture } from './picture';
+import { cardOutline, rim, RIM } from './rim';
 import { circle, frame, inset, sparkle } from './shapes';
 import { evenStops, fill, stroke, type Defs } from './svg';
 
-const WINDOW = { x: 24, y: 24, width: 502, height: 566 };
+export const WINDOW = { x: 24, y: 24, width: 502, height: 560 };
 const WINDOW_CORNERS = { round: 16, cut: 36, scooped: 34 };
 const MARGIN = 40;
-const SEAL = { x: 456, y: 560, r: 50 };
+const SEAL = { x: 456, y: 552, r: 50 };
 const SPARKLES = [
   { x: 474, y: 86, r: 30 },
   { x: 438, y: 128, r: 14 },
@@ -36,20 +37,20 @@ function seekBar(grade: CardGrade, y: number) {
 /** The artwork in a frame of foil, over what a music player would show. */
 export function songCard(defs: Defs, face: CardFace): string[] {
   const { foil, pattern, corner, shade, ink, medal, sparkles } = GRADE_LOOKS[face.grade];
-  const outline = frame(CARD_BOX, CARD_RADIUS);
+  const metal = defs.linear(CARD_BOX, evenStops(foil));
   const opening = (by: number) => frame(inset(WINDOW, by), WINDOW_CORNERS[corner], corner);
   return [
-    fill(outline, defs.linear(CARD_BOX, evenStops(foil))),
-    defs.clipped(outline, fill(pattern({ ...SEAL, r: 740 }), '#FFFFFF', 0.17)),
-    stroke(frame(inset(CARD_BOX, 1), CARD_RADIUS - 1), shade, 2, 0.55),
-    stroke(frame(inset(CARD_BOX, 3.5), CARD_RADIUS - 3.5), '#FFFFFF', 3, 0.45),
-    stroke(opening(0), '#FFFFFF', 9, 0.55),
+    fill(cardOutline(0), metal),
+    fill(pattern(inset(CARD_BOX, RIM), SEAL), '#FFFFFF', 0.18),
+    rim(metal),
+    stroke(cardOutline(1), shade, 2, 0.55),
+    stroke(cardOutline(RIM), '#FFFFFF', 2, 0.6),
     defs.clipped(opening(0), picture(defs, face, WINDOW)),
     stroke(opening(0), shade, 3),
     ...SPARKLES.slice(0, sparkles).map(spot => fill(sparkle(spot), '#FFFFFF', 0.95)),
     fill(medal({ ...SEAL, y: SEAL.y + 4, r: SEAL.r + 2 }), ink, 0.28),
     emblem(defs, face.grade, SEAL),
-    names(face, { margin: MARGIN, y: 684, align: 'left', fill: ink }),
+    names(face, { margin: MARGIN, y: 678, align: 'left', fill: ink }),
     seekBar(face.grade, 774),
     footer(face, { margin: MARGIN, y: 817, fill: ink }),
   ];

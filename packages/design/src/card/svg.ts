@@ -3,17 +3,13 @@ export interface Size {
   height: number;
 }
 
-export interface Box extends Size {
+export interface Point {
   x: number;
   y: number;
 }
 
-export interface Circle {
-  x: number;
-  y: number;
-  r: number;
-}
-
+export type Box = Point & Size;
+export type Circle = Point & { r: number };
 export type Stop = [offset: number, color: string, opacity?: number];
 
 export const rounded = (value: number) => Math.round(value * 100) / 100;

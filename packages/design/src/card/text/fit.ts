@@ -8,7 +8,7 @@ const BREAK_COSTS: [pair: RegExp, ems: number][] = [
   [/\p{Ps}$/u, 0],
   [/ |^[、。！？・」』）]/u, 1],
   [/^\p{sc=Hiragana}\P{sc=Hiragana}/u, 2],
-  [/[\p{sc=Latin}\p{sc=Hangul}\d'’]{2}|\p{scx=Katakana}{2}/u, 8],
+  [/[\p{sc=Latin}\p{sc=Hangul}\d'’]{2}|\p{scx=Katakana}{2}|\p{sc=Hiragana}$/u, 8],
 ];
 const OTHER_BREAK_COST = 5;
 

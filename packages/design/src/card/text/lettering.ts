@@ -19,6 +19,7 @@ export interface Setting {
   y: number;
   size: number;
   fill: string;
+  opacity?: number;
   align?: keyof typeof SHARE_LEFT_OF_X;
 }
 
@@ -28,7 +29,8 @@ const literal = (text: string) => `<![CDATA[${text.replaceAll(']]>', ']]]]><![CD
 export const measure = (text: string, size: number) => widthOf(glyphsOf(text)) * size;
 
 /** One line. Each script's run is placed by itself, which leaves renderers no font to choose. */
-export function lettering(text: string, { x, y, size, fill, align = 'left' }: Setting): string {
+export function lettering(text: string, setting: Setting): string {
+  const { x, y, size, fill, opacity = 1, align = 'left' } = setting;
   const glyphs = glyphsOf(text);
   const runs: { script: Script; left: number; chars: string }[] = [];
   let left = x - widthOf(glyphs) * size * SHARE_LEFT_OF_X[align];
@@ -39,12 +41,13 @@ export function lettering(text: string, { x, y, size, fill, align = 'left' }: Se
     else runs.push({ script, left, chars: char });
     left += width * size;
   }
+  const paint = `fill="${fill}" fill-opacity="${opacity}"`;
   return runs
     .filter(run => run.chars !== ' ')
     .map(run => {
       const font = `font-family="${FAMILIES[run.script]}" font-weight="bold" font-size="${size}"`;
       const place = `x="${rounded(run.left)}" y="${rounded(y)}"`;
-      return `<text ${place} ${font} fill="${fill}">${literal(run.chars.trimEnd())}</text>`;
+      return `<text ${place} ${font} ${paint}>${literal(run.chars.trimEnd())}</text>`;
     })
     .join('');
 }
