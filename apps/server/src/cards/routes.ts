@@ -1,4 +1,76 @@
+import type { CardImageName } from '@hansojeol/design/card';
+import { field } from '@hansojeol/study';
 import { Hono } from 'hono';
+import { string } from 'yup';
+import { signedIn } from '../accounts/signedIn';
+import { atMostBytes, jsonBody } from '../http/body';
+import { spend, type RateLimit } from '../limits/rateLimit';
 import type { Services } from '../services';
+import { createImageQueue } from './imageQueue';
+import { createCardImages } from './images';
+import { cardPage, missingCardPage } from './page';
+import { RENDITIONS } from './render';
+import { createCardFinder } from './sharedCard';
+import { findSignature, signCard } from './shares';
+import { MAX_SIGNATURE_BYTES, readSignature } from './signature';
 
-export const cardRoutes: (services: Services) => Hono = () => new Hono();
+const SIGNINGS: RateLimit = { name: 'signings', times: 120, perMinutes: 10 };
+
+const signatureUpload = field.exactly({ png: string().required() });
+
+/** No cache may reuse an answer without asking, or a deleted account's card would linger in it. */
+const ALWAYS_ASK = { 'Cache-Control': 'no-cache' };
+
+const PAGE_HEADERS = {
+  ...ALWAYS_ASK,
+  'Content-Security-Policy':
+    "default-src 'none'; img-src 'self'; font-src 'self'; style-src 'unsafe-inline'",
+};
+
+const isImageName = (name: string): name is CardImageName => Object.hasOwn(RENDITIONS, name);
+
+export function cardRoutes(services: Services) {
+  const { db, publicUrl } = services;
+  const inTurn = createImageQueue();
+  const findCard = createCardFinder(db);
+  const imageOf = createCardImages(db, inTurn);
+
+  return new Hono()
+    .put(
+      '/v1/cards/:cardId{[\\w.-]+}/signature',
+      signedIn(services),
+      // Base64 adds a third.
+      atMostBytes(MAX_SIGNATURE_BYTES * 1.5),
+      jsonBody(signatureUpload),
+      async c => {
+        await spend(services, SIGNINGS, c.var.user.id);
+        const png = await inTurn(() =>
+          readSignature(Buffer.from(c.req.valid('json').png, 'base64')),
+        );
+        return c.json(await signCard(db, c.var.user.id, c.req.param('cardId'), png));
+      },
+    )
+    .get('/c/:slug{\\w+}', async (c, next) => {
+      const card = await findCard(c.req.param('slug'));
+      return card ? c.html(cardPage(card, publicUrl), 200, PAGE_HEADERS) : next();
+    })
+    .get('/c/:slug{\\w+}/signature.png', async c => {
+      const png = await findSignature(db, c.req.param('slug'), c.req.query('v') ?? '');
+      return c.body(png, 200, { ...ALWAYS_ASK, 'Content-Type': 'image/png' });
+    })
+    .get('/c/:slug{\\w+}/:name', async (c, next) => {
+      const { slug, name } = c.req.param();
+      const card = await findCard(slug);
+      if (!card || !isImageName(name)) return next();
+      const image = await imageOf(card, name);
+      const headers = {
+        ...ALWAYS_ASK,
+        'Content-Type': `image/${RENDITIONS[name].format}`,
+        ETag: `"${image.version}"`,
+      };
+      return c.req.header('If-None-Match')?.includes(headers.ETag)
+        ? c.body(null, 304, headers)
+        : c.body(await image.bytes(), 200, headers);
+    })
+    .get('/c/*', c => c.html(missingCardPage(), 404, PAGE_HEADERS));
+}

@@ -13,6 +13,7 @@ import {
   type SyncResponse,
 } from '@hansojeol/study';
 import { uniqBy } from 'es-toolkit';
+import { shareNewCards } from '../cards/shares';
 import type { Queries } from '../database/connect';
 import type { Services } from '../services';
 import { rowsByKey, rowsChangedAfter, saveRows, withLearner } from './rows';
@@ -69,7 +70,8 @@ export function sync(
   return withLearner(db, userId, async (tx, rowVersion) => {
     const fresh = await append(tx, userId, await withoutWithdrawnLines(tx, events));
     const touched = await rowsByKey(tx, userId, latest(events.flatMap(rowsTouchedBy)));
-    const changed = rowsChangedBy(fresh, touched);
+    const folded = rowsChangedBy(fresh, touched);
+    const changed = [...folded, ...(await shareNewCards(tx, userId, folded))];
     await saveRows(tx, userId, changed);
 
     // A cursor from the future means that the database was restored: start that phone over.

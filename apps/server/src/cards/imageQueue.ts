@@ -1,0 +1,26 @@
+import { Refusal } from '@hansojeol/study';
+import { Semaphore } from 'es-toolkit';
+
+// Image work runs on Node's four pool threads, which files, gzip and DNS need too.
+const AT_ONCE = 2;
+export const MAX_IMAGE_JOBS = 64;
+
+export type ImageQueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
+
+export function createImageQueue(): ImageQueue {
+  const turns = new Semaphore(AT_ONCE);
+  let jobs = 0;
+  return async job => {
+    if (jobs >= MAX_IMAGE_JOBS) {
+      throw new Refusal('unavailable', '카드를 찾는 분이 많으니 잠시 뒤에 다시 시도해 주세요.');
+    }
+    jobs++;
+    await turns.acquire();
+    try {
+      return await job();
+    } finally {
+      jobs--;
+      turns.release();
+    }
+  };
+}
