@@ -1,46 +1,107 @@
 import { field, Refusal } from '@hansojeol/study';
-import { and, eq, ne, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
+import { isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import { only } from '../database/only';
-import { nameKey } from './nameKey';
+import { titleHeadsOf } from '../karaoke/matching/titles';
+import { dropIdleArtists, mergeSongs } from '../karaoke/mergeSongs';
+import { findTwin, gatherImported } from '../karaoke/twins';
+import { looseKey, nameKey } from './nameKey';
 import { songRecordSchema, type SongRecord } from './songRecord';
 import { noSuchSong } from './songs';
 import { artists, songs } from './tables';
 
 export const nextRevision = sql`${songs.revision} + 1`;
 
+export const raiseRevisions = (tx: Queries, songIds: string[]) =>
+  tx.update(songs).set({ revision: nextRevision }).where(isAnyOf(songs.id, songIds));
+
+/** Writers of songs take turns, or an import and an editor could each create the same one. */
+export const lockCatalogue = (tx: Queries) =>
+  tx.execute(sql`select pg_advisory_xact_lock('songs'::regclass::oid::bigint)`);
+
 const tidy = (name: string) => name.normalize('NFC').trim();
 
-const saveArtist = (tx: Queries, name: string, aliases?: string[]) =>
-  tx
-    .insert(artists)
-    .values({ name: tidy(name), nameKey: nameKey(name), aliases })
-    .onConflictDoUpdate({ target: artists.nameKey, set: { aliases: aliases ?? artists.aliases } })
-    .returning({ artistId: artists.id })
+async function saveArtist(tx: Queries, name: string, aliases?: string[]) {
+  const spelling = { name: tidy(name), nameKey: nameKey(name), looseKey: looseKey(name) };
+  const [former] = await tx.select().from(artists).where(eq(artists.nameKey, spelling.nameKey));
+  if (!former)
+    return tx
+      .insert(artists)
+      .values({ ...spelling, aliases })
+      .returning()
+      .then(only);
+
+  // An editor's spelling replaces a chain's, and then stays.
+  const artist = await tx
+    .update(artists)
+    .set({ ...(former.isImported && spelling), aliases, isImported: false })
+    .where(eq(artists.id, former.id))
+    .returning()
     .then(only);
+  if (artist.name !== former.name || !isEqual(artist.aliases, former.aliases)) {
+    await tx.update(songs).set({ revision: nextRevision }).where(eq(songs.artistId, artist.id));
+  }
+  return artist;
+}
 
-/** Updates the song with this id or else with this title and artist, or creates it. */
-export async function saveSong(tx: Queries, record: SongRecord, songId?: string): Promise<string> {
-  const { artist, artistAliases, title, ...rest } = field.parse(songRecordSchema, record);
-  const { artistId } = await saveArtist(tx, artist, artistAliases);
-  const titleKey = nameKey(title);
-  const values = { ...rest, artistId, title: tidy(title), titleKey };
-  const changes = { ...values, revision: nextRevision };
-
-  if (!songId) {
-    const saved = await tx
-      .insert(songs)
-      .values(values)
-      .onConflictDoUpdate({ target: [songs.artistId, songs.titleKey], set: changes })
-      .returning({ id: songs.id });
-    return only(saved).id;
+async function writeSong(
+  tx: Queries,
+  artist: typeof artists.$inferSelect,
+  details: Omit<SongRecord, 'artist' | 'artistAliases'>,
+  songId?: string,
+) {
+  const title = tidy(details.title);
+  const values = {
+    ...details,
+    title,
+    titleKey: nameKey(title),
+    artistId: artist.id,
+    isImported: false,
+  };
+  const headsWith = (kept: string[]) => titleHeadsOf([title, ...(details.aliases ?? kept)]);
+  const [namesake] = await tx
+    .select()
+    .from(songs)
+    .where(and(eq(songs.artistId, artist.id), eq(songs.titleKey, values.titleKey)));
+  const names = { ...details, artist: artist.name, artistAliases: artist.aliases };
+  const id = songId ?? (namesake ?? (await findTwin(tx, names)))?.id;
+  if (!id) {
+    return only(
+      await tx
+        .insert(songs)
+        .values({ ...values, titleHeads: headsWith([]) })
+        .returning(),
+    ).id;
   }
 
-  const isNamesake = and(eq(songs.artistId, artistId), eq(songs.titleKey, titleKey));
-  if (await tx.$count(songs, and(isNamesake, ne(songs.id, songId)))) {
-    throw new Refusal('conflict', '제목과 아티스트가 같은 노래가 이미 있어요.');
+  const [former] = await tx.select().from(songs).where(eq(songs.id, id));
+  if (!former) throw noSuchSong();
+  if (namesake && namesake.id !== id) {
+    if (!namesake.isImported)
+      throw new Refusal('conflict', '제목과 아티스트가 같은 노래가 이미 있어요.');
+    await mergeSongs(tx, new Map([[namesake.id, id]]));
   }
-  const { rowCount } = await tx.update(songs).set(changes).where(eq(songs.id, songId));
-  if (!rowCount) throw noSuchSong();
-  return songId;
+  await tx
+    .update(songs)
+    .set({ ...values, titleHeads: headsWith(former.aliases), revision: nextRevision })
+    .where(eq(songs.id, id));
+  return id;
+}
+
+/**
+ * Updates the song with this id, or else with this title and artist, or else the one that a
+ * karaoke list made of it. Failing those, it creates the song.
+ */
+export async function saveSong(db: Queries, record: SongRecord, songId?: string): Promise<string> {
+  const { artist: name, artistAliases, ...details } = field.parse(songRecordSchema, record);
+  return db.transaction(async tx => {
+    await lockCatalogue(tx);
+    const artist = await saveArtist(tx, name, artistAliases);
+    const id = await writeSong(tx, artist, details, songId);
+    await raiseRevisions(tx, await gatherImported(tx, artist));
+    await dropIdleArtists(tx);
+    return id;
+  });
 }

@@ -17,6 +17,10 @@ export const artists = pgTable('artists', {
   name: text().notNull(),
   /** See `nameKey`. */
   nameKey: text().notNull().unique(),
+  /** See `looseKey`. */
+  looseKey: text().notNull().default(''),
+  /** Known only from karaoke lists. */
+  isImported: boolean().notNull().default(false),
   aliases: text().array().notNull().default([]),
 });
 

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit';
 import { looseKey, nameKey } from '../catalog/nameKey';
 import { artists } from '../catalog/tables';
 import type { Queries } from '../database/connect';
-import { BATCH_ROWS } from './bulk';
+import { BATCH_ROWS } from '../database/bulk';
 import { leadArtistOf } from './matching/credits';
 
 export const artistKeyOf = (listed: string) => looseKey(leadArtistOf(listed));
@@ -13,7 +13,7 @@ async function artistIds(db: Queries): Promise<Map<string, string>> {
   const all = await db.select().from(artists);
   return new Map([
     ...all.flatMap(({ id, aliases }) => aliases.map(alias => [looseKey(alias), id] as const)),
-    ...all.map(({ id, name }) => [looseKey(name), id] as const),
+    ...all.map(artist => [artist.looseKey, artist.id] as const),
   ]);
 }
 
@@ -28,7 +28,7 @@ export async function withArtistIds<Row extends { artist: string }>(tx: Queries,
   const created: (typeof artists.$inferInsert)[] = [];
   function create(listed: string) {
     const [id, name] = [randomUUID(), leadArtistOf(listed)];
-    created.push({ id, name, nameKey: nameKey(name) });
+    created.push({ id, name, nameKey: nameKey(name), looseKey: looseKey(name), isImported: true });
     ids.set(artistKeyOf(listed), id);
     return id;
   }

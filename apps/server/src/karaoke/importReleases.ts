@@ -1,21 +1,21 @@
 import { field, type Chain } from '@hansojeol/study';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { chunk, partition, pick, uniq } from 'es-toolkit';
-import { nameKey } from '../catalog/nameKey';
-import { nextRevision } from '../catalog/saveSong';
+import { lockCatalogue, raiseRevisions } from '../catalog/saveSong';
 import { noSuchSong } from '../catalog/songs';
-import { songs } from '../catalog/tables';
+import { artists, songs } from '../catalog/tables';
+import { BATCH_ROWS, isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import type { Analysis } from '../editor/analysis';
 import type { OnProgress } from '../editor/cli/progress';
-import { indexSongs } from '../search/indexSongs';
-import { artistKeyOf } from './artists';
-import { BATCH_ROWS, isAnyOf } from './bulk';
-import { splitTitle } from './matching/titles';
-import { withSongs } from './newSongs';
+import { indexOnly } from '../search/indexSongs';
+import { searchEntries } from '../search/tables';
+import { dropUnlisted } from './mergeSongs';
+import { withNewSongs, type LinkedRow } from './newSongs';
 import { previewImport, RELEASE_FACTS, type PreviewRow } from './previewImport';
 import { refuseBadRows, type ReleaseList } from './readReleaseList';
 import { karaokeReleases } from './tables';
+import type { Verdict } from './verdict';
 
 export interface RowDecision {
   /** Takes or skips the row, whatever its verdict. */
@@ -41,21 +41,25 @@ export interface ImportSummary {
   doubtful: PreviewRow[];
 }
 
-function decide(row: PreviewRow, { all, rows }: Decisions): PreviewRow & { songId?: string } {
-  const { japanese = all || undefined, songId: chosen } = rows?.[row.chainSongNo] ?? {};
-  const { song } = row;
-  // The catalogue cannot hold a second song of the very same title and artist.
-  const isNamesake =
-    song &&
-    nameKey(song.title) === nameKey(splitTitle(row.title).title) &&
-    artistKeyOf(song.artist) === artistKeyOf(row.artist);
-  const songId = chosen === null && !isNamesake ? undefined : (chosen ?? song?.id);
-  const ruling = japanese ? 'japanese' : 'notJapanese';
+function verdictOn(row: PreviewRow, { all, rows }: Decisions): Verdict {
+  const decided = rows?.[row.chainSongNo]?.japanese;
+  if (decided === false) return 'notJapanese';
+  return decided || all ? 'japanese' : row.verdict;
+}
+
+async function linkToSongs(tx: Queries, rows: PreviewRow[], decisions: Decisions) {
+  const toOlder: LinkedRow[] = [];
+  const songless: PreviewRow[] = [];
+  for (const row of rows) {
+    const { songId = row.song?.id } = decisions.rows?.[row.chainSongNo] ?? {};
+    if (songId) toOlder.push({ ...row, songId });
+    else songless.push(row);
+  }
+  const isNews = (row: LinkedRow) => row.status !== 'unchanged' || row.songId !== row.song?.id;
+  const toNew = (await withNewSongs(tx, songless)).filter(isNews);
   return {
-    ...row,
-    songId,
-    verdict: japanese === undefined ? row.verdict : ruling,
-    status: row.status === 'unchanged' && songId !== song?.id ? 'changed' : row.status,
+    written: [...toOlder.filter(isNews), ...toNew],
+    newSongIds: new Set(toNew.map(row => row.songId)),
   };
 }
 
@@ -65,23 +69,17 @@ async function refuseUnknownSongs(tx: Queries, { rows = {} }: Decisions) {
   if (!areIds || (await tx.$count(songs, isAnyOf(songs.id, ids))) < ids.length) throw noSuchSong();
 }
 
-/** Returns the songs that gained or lost a release. */
-async function replaceReleases(
-  tx: Queries,
-  chain: Chain,
-  rows: (PreviewRow & { songId: string })[],
-) {
-  const numbers = rows.filter(row => row.status === 'changed').map(row => row.chainSongNo);
+/** Returns, for each song that a rewritten row had, the song that the row has now. */
+async function replaceReleases(tx: Queries, chain: Chain, rows: LinkedRow[]) {
+  const songIds = new Map(rows.map(row => [row.chainSongNo, row.songId]));
+  const numbers = rows.filter(row => row.status !== 'new').map(row => row.chainSongNo);
   const replaced = await tx
     .delete(karaokeReleases)
     .where(and(eq(karaokeReleases.chain, chain), isAnyOf(karaokeReleases.chainSongNo, numbers)))
-    .returning({ songId: karaokeReleases.songId });
-  await tx
-    .insert(karaokeReleases)
-    .values(
-      rows.map(row => ({ chain, ...pick(row, ['chainSongNo', 'songId', ...RELEASE_FACTS]) })),
-    );
-  return uniq([...replaced, ...rows].map(row => row.songId));
+    .returning();
+  const releases = rows.map(row => pick(row, ['chainSongNo', 'songId', ...RELEASE_FACTS]));
+  await tx.insert(karaokeReleases).values(releases.map(release => ({ ...release, chain })));
+  return replaced.map(old => [old.songId, songIds.get(old.chainSongNo) ?? old.songId] as const);
 }
 
 /** Writes the whole list or, if any row is bad, none of it. */
@@ -93,32 +91,46 @@ export async function importReleases(
   onProgress?: OnProgress,
 ): Promise<ImportSummary> {
   refuseBadRows(list);
+  onProgress?.(0, list.rows.length);
   return db.transaction(async tx => {
+    await lockCatalogue(tx);
     await refuseUnknownSongs(tx, decisions);
-    const rows = (await previewImport(tx, list)).map(row => decide(row, decisions));
-    const [taken, skipped] = partition(rows, row => row.verdict === 'japanese');
-    const [unchanged, written] = partition(taken, row => row.status === 'unchanged');
-    const { linked, newSongIds } = await withSongs(tx, written);
+    const rows = await previewImport(tx, list);
+    const rowsThatAre = (verdict: Verdict) =>
+      rows.filter(row => verdictOn(row, decisions) === verdict);
+    const taken = rowsThatAre('japanese');
+    const { written, newSongIds } = await linkToSongs(tx, taken, decisions);
 
+    const successors = new Map<string, string>();
     let done = rows.length - written.length;
-    onProgress?.(done, rows.length);
-    for (const batch of chunk(linked, BATCH_ROWS)) {
-      const touched = await replaceReleases(tx, list.chain, batch);
-      const older = touched.filter(id => !newSongIds.has(id));
-      await tx.update(songs).set({ revision: nextRevision }).where(isAnyOf(songs.id, older));
-      await indexSongs(tx, analysis, touched);
+    for (const batch of chunk(written, BATCH_ROWS)) {
+      const moves = await replaceReleases(tx, list.chain, batch);
+      for (const [from, to] of moves) successors.set(from, to);
+      const touched = uniq([...moves.flat(), ...batch.map(row => row.songId)]);
+      await raiseRevisions(
+        tx,
+        touched.filter(id => !newSongIds.has(id)),
+      );
+      await indexOnly(tx, analysis, touched);
       onProgress?.((done += batch.length), rows.length);
     }
+    await dropUnlisted(tx, successors);
+    // Until autovacuum came round, queries would be planned for the tables as they were.
+    if (written.length > BATCH_ROWS) {
+      await tx.execute(
+        sql`analyze ${artists}, ${songs}, ${karaokeReleases}, ${searchEntries} (song_id)`,
+      );
+    }
+    onProgress?.(rows.length, rows.length);
 
     const [added, changed] = partition(written, row => row.status === 'new');
-    const [doubtful, notJapanese] = partition(skipped, row => row.verdict === 'doubtful');
     return {
       added: added.length,
       changed: changed.length,
-      unchanged: unchanged.length,
+      unchanged: taken.length - written.length,
       newSongs: newSongIds.size,
-      notJapanese: notJapanese.length,
-      doubtful,
+      notJapanese: rowsThatAre('notJapanese').length,
+      doubtful: rowsThatAre('doubtful'),
     };
   });
 }

@@ -1,39 +1,54 @@
-import { randomUUID } from 'node:crypto';
-import { chunk } from 'es-toolkit';
+import { chunk, groupBy, uniqBy } from 'es-toolkit';
 import { nameKey } from '../catalog/nameKey';
 import { songs } from '../catalog/tables';
+import { BATCH_ROWS } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import { withArtistIds } from './artists';
-import { BATCH_ROWS } from './bulk';
-import { SongMatcher, type Named } from './matching/songMatcher';
+import { SongMatcher } from './matching/songMatcher';
 import { splitTitle, titleHeadsOf } from './matching/titles';
+import type { PreviewRow } from './previewImport';
 
-/** Gives each row without a song a new one with no analysis. Rows that name one song share it. */
-export async function withSongs<Row extends Named & { songId?: string }>(tx: Queries, rows: Row[]) {
-  const created: (Named & { id: string })[] = [];
-  const matcher = new SongMatcher(created);
-  function create({ title, artist }: Named) {
-    const song = { id: randomUUID(), title: splitTitle(title).title, artist };
-    created.push(song);
-    matcher.add(song);
-    return song;
-  }
-  const linked = rows.map(row => ({
-    ...row,
-    songId: row.songId ?? (matcher.find(row).same[0] ?? create(row)).id,
+export type LinkedRow = PreviewRow & { songId: string };
+
+function songOf(row: PreviewRow & { artistId: string }) {
+  const { title } = splitTitle(row.title);
+  return {
+    title,
+    artist: row.artist,
+    artistId: row.artistId,
+    titleKey: nameKey(title),
+    titleHeads: titleHeadsOf([title]),
+    // A song that the editor kept apart from its match must not be merged into it later.
+    isImported: row.song === null,
+  };
+}
+
+const identityOf = (song: { artistId: string; titleKey: string }) => song.artistId + song.titleKey;
+
+/** Makes each row a song with no analysis. Rows that name one song share it. */
+export async function withNewSongs(tx: Queries, rows: PreviewRow[]) {
+  const matcher = new SongMatcher<ReturnType<typeof songOf>>([]);
+  const planned = (await withArtistIds(tx, rows)).map(row => ({
+    row,
+    song: matcher.find(row).same[0] ?? matcher.add(songOf(row)),
   }));
+  const sharers = groupBy(planned, ({ song }) => identityOf(song));
+  const distinct = uniqBy(
+    planned.map(({ song }) => song),
+    identityOf,
+  );
 
-  for (const batch of chunk(await withArtistIds(tx, created), BATCH_ROWS)) {
-    await tx.insert(songs).values(
-      batch.map(({ id, artistId, title }) => ({
-        id,
-        artistId,
-        title,
-        titleKey: nameKey(title),
-        titleHeads: titleHeadsOf([title]),
-        isImported: true,
-      })),
-    );
+  const linked: LinkedRow[] = [];
+  for (const batch of chunk(distinct, BATCH_ROWS)) {
+    const saved = await tx
+      .insert(songs)
+      .values(batch)
+      // No decision can make a second song of the very same title and artist.
+      .onConflictDoUpdate({ target: [songs.artistId, songs.titleKey], set: { title: songs.title } })
+      .returning({ songId: songs.id, artistId: songs.artistId, titleKey: songs.titleKey });
+    for (const { songId, ...song } of saved) {
+      for (const { row } of sharers[identityOf(song)] ?? []) linked.push({ ...row, songId });
+    }
   }
-  return { linked, newSongIds: new Set(created.map(song => song.id)) };
+  return linked;
 }

@@ -4,7 +4,7 @@ import { pick, uniqBy } from 'es-toolkit';
 import { songs } from '../catalog/tables';
 import type { Queries } from '../database/connect';
 import { artistFinder, artistKeyOf } from './artists';
-import { isAnyOf } from './bulk';
+import { isAnyOf } from '../database/bulk';
 import type { ListedRow } from './list/readRow';
 import { knownSongs, songsTitledLike } from './matching/knownSongs';
 import { SongMatcher } from './matching/songMatcher';

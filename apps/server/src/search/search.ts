@@ -1,24 +1,72 @@
 import type { Song } from '@hansojeol/study';
-import { desc, eq, inArray, sql } from 'drizzle-orm';
-import { nameKey } from '../catalog/nameKey';
+import { eq, sql } from 'drizzle-orm';
+import { sortBy } from 'es-toolkit';
 import { songColumns } from '../catalog/songs';
 import { artists, songs } from '../catalog/tables';
 import type { Database } from '../database/connect';
-import { searchKeys } from './tables';
+import { LOOKUPS } from './lookups';
+import { searchEntries } from './tables';
 
 const MOST_RESULTS = 30;
+const HITS_PER_PROBE = sql.raw('40');
+const MOST_HITS = sql.raw('200');
 
-export function searchSongs(db: Database, query: string): Promise<Song[]> {
-  const key = nameKey(query);
-  const matching = db
-    .select({ id: searchKeys.songId })
-    .from(searchKeys)
-    .where(sql`strpos(${searchKeys.key}, ${key}) > 0`);
-  return db
+/**
+ * The probes run in order until there are hits enough, so a common query costs no more than a
+ * rare one. `materialized` hides the limit from the planner, which would otherwise bet on a scan.
+ */
+const shortlisted = sql`array(
+  select hit.song_id from unnest(${sql.placeholder('probes')}::text[]) probe, lateral (
+    with hits as materialized (select song_id from ${searchEntries} where grams @> probe::int[])
+    select song_id from hits limit ${HITS_PER_PROBE}
+  ) hit limit ${MOST_HITS})`;
+
+const prepare = (db: Database) => ({
+  shortlist: db
+    .select({
+      id: songs.id,
+      title: songs.title,
+      hasAnalysis: songColumns.hasAnalysis,
+      keys: searchEntries.keys,
+    })
+    .from(searchEntries)
+    .innerJoin(songs, eq(songs.id, searchEntries.songId))
+    .where(sql`${searchEntries.songId} = any(${shortlisted})`)
+    .prepare('search_shortlist'),
+  results: db
     .select(songColumns)
     .from(songs)
     .innerJoin(artists, eq(artists.id, songs.artistId))
-    .where(inArray(songs.id, matching))
-    .orderBy(desc(eq(songs.titleKey, key)), desc(songColumns.hasAnalysis), songs.titleKey)
-    .limit(MOST_RESULTS);
+    .where(sql`${songs.id} = any(${sql.placeholder('ids')})`)
+    .prepare('search_results'),
+});
+
+const prepared = new WeakMap<Database, ReturnType<typeof prepare>>();
+
+/** Best first. Among equal matches, a song with an analysis comes first, then a shorter title. */
+export async function searchSongs(db: Database, query: string): Promise<Song[]> {
+  const statements = prepared.get(db) ?? prepare(db);
+  prepared.set(db, statements);
+
+  for (const lookup of LOOKUPS) {
+    const { probes, rank } = lookup(query);
+    if (probes.length === 0) continue;
+    const literals = new Set(probes.map(probe => `{${probe.join()}}`));
+    const shortlist = await statements.shortlist.execute({ probes: [...literals] });
+    const matches = shortlist
+      .map(song => ({ ...song, rank: rank(song.keys) }))
+      .filter(song => song.rank < Infinity);
+    if (matches.length === 0) continue;
+    const ids = sortBy(matches, [
+      'rank',
+      song => !song.hasAnalysis,
+      song => song.title.length,
+      'title',
+      'id',
+    ])
+      .slice(0, MOST_RESULTS)
+      .map(song => song.id);
+    return sortBy(await statements.results.execute({ ids }), [song => ids.indexOf(song.id)]);
+  }
+  return [];
 }

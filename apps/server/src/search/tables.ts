@@ -1,9 +1,19 @@
-import { pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { songs } from '../catalog/tables';
+import type { SongKeys } from './keys';
 
-export const searchKeys = pgTable('search_keys', {
-  songId: uuid()
-    .notNull()
-    .references(() => songs.id, { onDelete: 'cascade' }),
-  key: text().notNull(),
-});
+export const GRAM_INDEX = 'search_entries_grams_index';
+
+export const searchEntries = pgTable(
+  'search_entries',
+  {
+    songId: uuid()
+      .primaryKey()
+      .references(() => songs.id, { onDelete: 'cascade' }),
+    keys: json().$type<SongKeys>().notNull(),
+    grams: integer().array().notNull(),
+    /** The song's revision when this was written. */
+    revision: integer().notNull(),
+  },
+  table => [index(GRAM_INDEX).using('gin', table.grams)],
+);

@@ -2,7 +2,12 @@ import { desc, eq, sql, type SQL } from 'drizzle-orm';
 import { songColumns } from '../../catalog/songs';
 import { artists, songs } from '../../catalog/tables';
 import type { Queries } from '../../database/connect';
+import { karaokeReleases } from '../tables';
 import { titleHeadsOf } from './titles';
+
+/** A chain's credit may name guests that the song's own artist leaves out. */
+const otherCredits = sql<string[]>`${artists.aliases} || array(
+  select ${karaokeReleases.artist} from ${karaokeReleases} where ${karaokeReleases.songId} = ${songs.id} limit 4)`;
 
 /** Songs under all their names. Those with an analysis come first, and so win a tie. */
 export const knownSongs = (db: Queries, where: SQL | undefined) =>
@@ -12,7 +17,7 @@ export const knownSongs = (db: Queries, where: SQL | undefined) =>
       title: songs.title,
       artist: artists.name,
       aliases: songs.aliases,
-      artistAliases: artists.aliases,
+      artistAliases: otherCredits,
       hasAnalysis: songColumns.hasAnalysis,
       isImported: songs.isImported,
     })

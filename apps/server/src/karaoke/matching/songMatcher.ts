@@ -41,7 +41,7 @@ export class SongMatcher<Song extends Named> {
     for (const song of songs) this.add(song);
   }
 
-  add(song: Song): void {
+  add(song: Song): Song {
     const entry = { song, keys: keysOf(song) };
     const { titles, credit } = entry.keys;
     const mains = titles.flatMap(({ main, isCutOff }) => (isCutOff ? [main, CUT_OFF] : main));
@@ -52,6 +52,7 @@ export class SongMatcher<Song extends Named> {
         else this.shelves.set(shelf(title, name), [entry]);
       }
     }
+    return song;
   }
 
   /**
