@@ -36,6 +36,8 @@ CREATE TABLE "artists" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"name_key" text NOT NULL,
+	"loose_key" text DEFAULT '' NOT NULL,
+	"is_imported" boolean DEFAULT false NOT NULL,
 	"aliases" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "artists_nameKey_unique" UNIQUE("name_key")
 );
@@ -106,9 +108,11 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
-CREATE TABLE "search_keys" (
-	"song_id" uuid NOT NULL,
-	"key" text NOT NULL
+CREATE TABLE "search_entries" (
+	"song_id" uuid PRIMARY KEY NOT NULL,
+	"keys" json NOT NULL,
+	"grams" integer[] NOT NULL,
+	"revision" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "study_events" (
@@ -138,7 +142,7 @@ ALTER TABLE "song_requests" ADD CONSTRAINT "song_requests_song_id_songs_id_fk" F
 ALTER TABLE "word_reports" ADD CONSTRAINT "word_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "word_reports" ADD CONSTRAINT "word_reports_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "karaoke_releases" ADD CONSTRAINT "karaoke_releases_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "search_keys" ADD CONSTRAINT "search_keys_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "search_entries" ADD CONSTRAINT "search_entries_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_events" ADD CONSTRAINT "study_events_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_rows" ADD CONSTRAINT "study_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -147,5 +151,6 @@ CREATE INDEX "song_requests_song_id_index" ON "song_requests" USING btree ("song
 CREATE INDEX "word_reports_song_id_index" ON "word_reports" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "karaoke_releases_song_id_index" ON "karaoke_releases" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "karaoke_releases_release_date_chain_chain_song_no_index" ON "karaoke_releases" USING btree ("release_date","chain","chain_song_no");--> statement-breakpoint
+CREATE INDEX "search_entries_grams_index" ON "search_entries" USING gin ("grams");--> statement-breakpoint
 CREATE INDEX "study_rows_user_id_version_index" ON "study_rows" USING btree ("user_id","version");--> statement-breakpoint
 CREATE INDEX "study_rows_learners_of_song" ON "study_rows" USING btree ("id") WHERE "study_rows"."kind" = 'study';
