@@ -37,6 +37,10 @@ test('sounds are given as a dictionary has them, without 두음법칙', () => {
   ]);
 });
 
+test('an old form has the gloss of its modern one', () => {
+  expect(kanjiGlosses('聲')).toEqual({ 聲: '소리 성' });
+});
+
 test('every jōyō kanji has a gloss', () => {
   const joyo = [1, 2, 3, 4, 5, 6, 8].flatMap(grade => kanjiData.getGrade(grade));
   expect(joyo.length).toBeGreaterThanOrEqual(2136);

@@ -21,6 +21,7 @@ describe('translations', () => {
     ['beside the line after a space', each(v => `${v.text} ${v.meaning}`)],
     ['beside the line in brackets', each(v => `${v.text}（${v.meaning}）`)],
     ['beside the line in two brackets', each(v => `${v.text} (${v.sound}) (${v.meaning})`)],
+    ['run together with the line', each(v => v.text + v.meaning)],
     ['before the line', each(v => `${v.meaning} ${v.text}`)],
     ['under a line with its sound beside it', each(v => `${v.text} (${v.sound})\n${v.meaning}`)],
     ['beside the sound', each(v => `${v.text}\n${v.sound} / ${v.meaning}`)],
@@ -122,6 +123,9 @@ describe('debris', () => {
   test.each([
     '見本 - 始発\n',
     '見本 始発 가사',
+    '見本 - 始発',
+    '見本「始発」\n',
+    'J-POP\n\n안녕하세요\n\n始発\n見本\n',
     '始発 (첫차)\n',
     '오늘의 곡은 始発のうた\n',
     '始発\n見本\n作詞：見本',
@@ -171,7 +175,7 @@ describe('debris', () => {
     expect(read(`${pair(a)}\n${b.text}\n${meaning}`)).toEqual([translated[0], [b.text, meaning]]);
   });
 
-  test('a label or notes around a lyric are taken off', () => {
-    expect(read(`[サビ] ${a.text}\n♪ ${b.text} ♪`)).toEqual(untranslated.slice(0, 2));
+  test('a label or marks around a lyric are taken off', () => {
+    expect(read(`[サビ] ${a.text}\n♪ ${b.text} ♪\n※${c.text}\n${d.text}※`)).toEqual(untranslated);
   });
 });

@@ -1,3 +1,4 @@
+/** Each list holds patterns separated by spaces. */
 const anyOf = (...lists: string[]) => `(?:${lists.join(' ').replaceAll(' ', '|')})`;
 const pattern = (parts: TemplateStringsArray, ...values: string[]) =>
   new RegExp(String.raw(parts, ...values), 'iu');
@@ -28,7 +29,7 @@ const ROLE = anyOf(
   'title artist album translation translator source illust(?:ration)? movie mix producer',
 );
 const PAGE_WORD = anyOf(
-  '가사 원문 발음 독음 해석 번역 일본어 한국어 한글 보기 전체',
+  '가사 원문 발음 독음 해석 번역 일본어 한국어 한글 보기 전체 j-?pop',
   '공감 댓글 쓰기 공유하기 신고하기 구독하기 인쇄 더보기 접기 펼치기 태그 반응형 조회수? 좋아요(?=.*[\\d공])',
 );
 const BLOG_TALK = anyOf(
@@ -44,7 +45,7 @@ const LABELS = [
   pattern`^[(<〈《]${SECTION}[ \d]*[:/-].*[)>〉》]$`,
   pattern`^[(<〈《【※*★☆♪~-][^\p{L}]*${DIRECTION}${COUNT}$`,
   /^[^\p{L}]*x ?\d+[^\p{L}]*$/iu,
-  /^(?:\[[a-z#]+:.*\])+$/i,
+  /^\[[a-z#]+:.*\]$/i,
   // Singers' names and the like; a bracketed Korean sentence is a translation.
   /^\[(?!.*[가-힣] [가-힣])[^\]]*\]$|^【(?!.*[가-힣] [가-힣])[^】ぁ-ゖ]*】$/,
 ];
@@ -57,7 +58,7 @@ const CREDITS = [
 
 const PAGE_FURNITURE = [
   /https?:\/\/|www\.|\w\.(?:com|net|co\.kr|jp)\b|youtu\.be|[©ⓒ]|^copyright\b|all rights reserved/i,
-  /^#[^\s#]+(?:[ ,]*#[^\s#]+)*$|^@\w+$/,
+  /^#[^\s#]+(?: *#[^\s#]+)*$|^@\w+$/,
   /^(?:\d{3}x\d{2,3}|\d*Embed|\d+ Contributors?.*|You might also like|SMALL|LIST)$/,
   /^\d{4}[.년] ?\d+[.월] ?\d+[.일]? ?(?:오[전후])?[\d :]*$/,
   /^(?:tj|ky|금영|태진)[^\p{L}]*\d{4,}/iu,
@@ -68,7 +69,9 @@ const PAGE_FURNITURE = [
 /** "1, 2, 3!" is sung, although it has no letter. */
 const COUNT_IN = /^\d(?:[,、.・ ]+\d)+!*$/;
 const LEADING_LABEL = pattern`^[\[(（【<]${SECTION}[ \d]*[\])）】>]`;
-const MUSIC_NOTES = /^[♪♫♬♩🎵🎶]+|(?<=^[♪♫♬♩🎵🎶].*|\s)[♪♫♬♩🎵🎶]{1,5}$/gu;
+/** Notes around sung captions, a speaker's dash, and the ※ that marks a refrain. */
+const OPENING_MARKS = /^(?:[♪♫♬♩🎵🎶※]+|- )/u;
+const CLOSING_MARKS = /[♪♫♬♩🎵🎶※]{1,5}$/u;
 
 const matches = (patterns: RegExp[], text: string) => {
   const narrow = text.replace(/[！-～\u3000]/g, char => char.normalize('NFKC')).trim();
@@ -84,6 +87,11 @@ export function isDebris(text: string): boolean {
   return matches([...LABELS, ...CREDITS, ...PAGE_FURNITURE], text);
 }
 
-/** The line without a section label before it or the notes that captions put around singing. */
-export const withoutOrnaments = (text: string) =>
-  text.trim().replace(LEADING_LABEL, '').trim().replace(MUSIC_NOTES, '').trim();
+/** The line without a section label before it or marks around it. */
+export function withoutOrnaments(line: string): string {
+  const text = line.trim().replace(LEADING_LABEL, '').trim();
+  const inner = text.replace(OPENING_MARKS, '').replace(CLOSING_MARKS, '');
+  // A note that clings to the last word alone is the lyricist's: ルンルン♪.
+  const isOrnament = OPENING_MARKS.test(text) || text.endsWith('※') || inner !== inner.trimEnd();
+  return isOrnament ? inner.trim() : text;
+}

@@ -1,6 +1,6 @@
 import { Refusal } from '@hansojeol/study';
 import { isCaptions, readCaptions } from './captions';
-import { isLrc, readLrc } from './lrc';
+import { readLrc } from './lrc';
 import { paragraphsOf, type Passage } from './passages';
 
 /** Text formats whose markup would otherwise be taken for lyrics. */
@@ -25,5 +25,5 @@ export function readPassages(text: string): Passage[] {
     );
   }
   if (isCaptions(text)) return readCaptions(text);
-  return isLrc(text) ? readLrc(text) : paragraphsOf(text.split('\n'));
+  return readLrc(text) ?? paragraphsOf(text.split('\n'));
 }

@@ -8,6 +8,7 @@ const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/u;
 /** What people put between two languages on one line, the least ambiguous first. */
 const SEPARATORS = [/\t/, /\s(?:\/+|[|｜／])\s/, /\s(?:[-–—=:→]|[-=]>)\s/, /[|｜/／→]/];
 const BRACKETED_END = /^(.+?)[(（[【<〈《「]([^(（[【<〈《「]+)[)）\]】>〉》」]$/;
+const WORD_BORDER = /(?<=\s)|(?<=[ぁ-ヶ\p{sc=Han}])(?=[가-힣])/u;
 /** One for the pronunciation and one for the translation. */
 const MAX_BRACKETS = 2;
 
@@ -34,7 +35,7 @@ function splitAtBracket(text: string, brackets: number): string[] | undefined {
 }
 
 function splitAtSpace(text: string): string[] | undefined {
-  const words = text.split(/(?<=\s)/);
+  const words = text.split(WORD_BORDER);
   const languages = words.map(languageOf);
   const japaneseFirst = languages.indexOf('japanese') < languages.indexOf('korean');
   const firstEnd = languages.lastIndexOf(japaneseFirst ? 'japanese' : 'korean') + 1;
@@ -61,8 +62,7 @@ export function splitSideBySide(lines: string[]): string[][] {
   const korean = candidates.filter(({ text }) => HANGUL.test(text));
   const parted = korean.filter(({ parts }) => parts.length > 1);
   const nearlyAll = parted.length > 1 && parted.length >= 0.8 * korean.length;
-  const besideOriginal =
-    parted.filter(({ parts }) => has('japanese', parts)).length >= korean.length / 3;
+  const besideOriginal = parted.filter(({ text }) => KANA.test(text)).length > korean.length / 3;
 
   return candidates.map(({ text, parts }) => {
     const holdsOriginal = has('japanese', parts) || has('other', parts);

@@ -34,9 +34,11 @@ export function checkFileLines(text: string): void {
 export const checkRowCount = (rows: number) =>
   refuseIf(rows > SONG_LIMITS.lines * ROWS_PER_LINE, TOO_MANY_LINES);
 
-export function checkSong(lines: SourceLine[]): void {
+export const checkLineCount = (lines: number) =>
+  refuseIf(lines > SONG_LIMITS.lines, TOO_MANY_LINES);
+
+export function checkLengths(lines: SourceLine[]): void {
   const { lineLength, translationLength } = SONG_LIMITS;
-  refuseIf(lines.length > SONG_LIMITS.lines, TOO_MANY_LINES);
   for (const [index, { text, translationKo }] of lines.entries()) {
     const place = `가사 ${index + 1}번째 줄`;
     refuseIf(text.length > lineLength, tooLong(`${place}이`, lineLength));

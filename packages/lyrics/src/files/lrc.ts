@@ -7,6 +7,9 @@ import { inTimeOrder, paragraphsOf, untimed, type Passage, type TimedPassage } f
 /** Also with hours or a decimal comma, which lrc-kit does not read. */
 const STAMP = /\[ *(?:(\d{1,2}):(?=\d+:\d+[.,]))?(\d{1,3}):(\d{1,2})(?:[.,:](\d{1,6}))? *\]/g;
 const LABEL_BEFORE_STAMP = /^\[[^\]\d][^\]]*\]\s*(?=\[\d)/;
+/** As in a video's transcript or comments: "1:05 …". */
+const BARE_STAMP = /^\(?(\d{1,2}:\d\d(?:\.\d{1,3})?)\)?(?=\s)/gm;
+const STAMP_ABOVE_ITS_LINE = /^(\[[\d:.]+\])\n(?=[^[\n])/gm;
 const STAMPED = /^\[\d{1,4}:\d{1,2}\.\d+\]/;
 const WORD_TAG = / ?[<[](\d{1,4}:\d{1,2}(?:[.:]\d+)?)[>\]] ?/g;
 const LAST_WORD_TAG = new RegExp(`${WORD_TAG.source}$`);
@@ -27,8 +30,17 @@ const inStandardForm = (line: string) =>
 
 const isStamped = (line: string) => STAMPED.test(line);
 
-export const isLrc = (text: string) =>
-  text.split('\n').some(line => isStamped(inStandardForm(line)));
+/** The lines of the file, with each stamp in standard form at the start of what it times. */
+function standardLines(text: string): string[] {
+  const bareStamps = text.match(BARE_STAMP)?.length ?? 0;
+  const isTranscript = bareStamps > 2 && bareStamps >= text.split(/\n+/).length / 5;
+  const lines = (isTranscript ? text.replace(BARE_STAMP, '[$1]') : text)
+    .split('\n')
+    .map(inStandardForm);
+  const standard = lines.join('\n').replace(STAMP_ABOVE_ITS_LINE, '$1');
+  const lostItsBreaks = lines.filter(isStamped).length === 1;
+  return standard.split(lostItsBreaks ? /\n| (?=\[[\d:.]+\]\S)/ : '\n');
+}
 
 // lrc-kit's own handling of word tags drops the spaces between words, and skips a line at 00:00.
 const parse = (text: string) => Lrc.parse(text, { enhanced: false });
@@ -86,9 +98,11 @@ function endAtMarker(passage: Passage, next: Passage = []): Passage {
   );
 }
 
-export function readLrc(text: string): Passage[] {
-  const lines = text.split('\n').map(inStandardForm);
+/** Gives undefined for text without time stamps. */
+export function readLrc(text: string): Passage[] | undefined {
+  const lines = standardLines(text);
   const start = lines.findIndex(isStamped);
+  if (start < 0) return undefined;
   const end = [...lines, ''].indexOf('', lines.findLastIndex(isStamped));
   const timed = inTimeOrder(readStamped(lines.slice(start, end), readTags(lines)));
   return [

@@ -4,7 +4,7 @@ import { cleanText } from './cleanText';
 import { decodeText } from './decodeText';
 import { markEnglishCopies } from './englishCopies';
 import { readPassages } from './formats';
-import { checkFileLines, checkFileSize, checkSong } from './limits';
+import { checkFileLines, checkFileSize, checkLengths, checkLineCount } from './limits';
 import type { SourceLine } from './passages';
 import { withoutPronunciation } from './pronunciation';
 import { withoutRomaji } from './romaji';
@@ -41,7 +41,8 @@ export function readLyrics(input: Uint8Array | string): SourceLine[] {
     throw new Refusal('invalid', '한국어만 있고 일본어 가사 줄은 하나도 없어요.');
   }
   const sungOnce = withoutDoubles(markEnglishCopies(withoutRomaji(rows)));
+  checkLineCount(sungOnce.filter(row => !isKorean(row)).length);
   const lines = withTranslations(withoutPronunciation(sungOnce));
-  checkSong(lines);
+  checkLengths(lines);
   return lines;
 }

@@ -1,10 +1,11 @@
 import type { Token } from '@hansojeol/study';
+import { BRACKETED_KANA } from '../japanese';
 import { kanaToHangul } from './kanaToHangul';
 
 type SungToken = Pick<Token, 'surface' | 'reading' | 'charStart' | 'charEnd' | 'isParticle'>;
 
 /** The (さだめ) of 運命(さだめ), which the token's reading already says. */
-const INLINE_READING = /^\s?[(（《〈[［【{｛][ぁ-ゖァ-ヶー・\s]+[)）》〉\]］】}｝]/;
+const INLINE_READING = new RegExp(`^\\s?${BRACKETED_KANA.source}`, 'u');
 /** The few words that end in a は which is not the particle of こんにちは or 実は. */
 const ENDS_IN_HA = /^は$|(?:[はあわっ]|いろ|[こと]の)は$/;
 /** The particle inside a merged phrase: ではない, とはいえ, 泣いてはいけない. */
@@ -32,7 +33,7 @@ export function hangulLine(text: string, tokens: SungToken[]): string {
   const appendGap = (end: number) => {
     const between = text.slice(position, end);
     const gap = position > 0 ? between.replace(INLINE_READING, '') : between;
-    line += /^[\p{sc=Latin}\p{Ps}\p{Pi}]/u.test(gap) ? ` ${gap}` : gap;
+    line += /^[\p{sc=Latin}\p{Nd}\p{Ps}\p{Pi}]/u.test(gap) ? ` ${gap}` : gap;
   };
 
   for (const token of tokens) {

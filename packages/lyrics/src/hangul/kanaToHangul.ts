@@ -1,6 +1,6 @@
+import { toHiragana, unvoiced, voiced } from '../japanese';
 import { SYLLABLES } from './syllables';
 
-const KATAKANA_OFFSET = 0x60;
 const FIRST_SYLLABLE = 0xac00;
 const FINAL_COUNT = 28;
 /** What each final consonant adds to the code of an open syllable. */
@@ -23,15 +23,10 @@ function nasalBefore(next: string): keyof typeof FINALS {
   return /[마-빟파-핗]/.test(next) ? 'ㅁ' : 'ㄴ';
 }
 
-// wanakana's conversion would spell オー as おう, and fans write 오오.
-const toHiragana = (kana: string) =>
-  kana.replace(/[ァ-ヶヽヾ]/g, char => String.fromCharCode(char.charCodeAt(0) - KATAKANA_OFFSET));
-
 const spellRepeats = (kana: string) =>
-  kana.replace(/(.)([ゝゞ])/g, (_, beat: string, mark: string) => {
-    const voiceless = beat.normalize('NFD').charAt(0);
-    return beat + (mark === 'ゞ' ? `${voiceless}\u3099`.normalize('NFC').charAt(0) : voiceless);
-  });
+  kana
+    .replace(/(.)ゝ/g, (_, beat: string) => beat + unvoiced(beat))
+    .replace(/(.)ゞ/g, (_, beat: string) => beat + voiced(beat));
 
 const spellBeat = (beat: string) =>
   SYLLABLES.get(beat) ?? [...beat].map(char => SYLLABLES.get(char) ?? char).join('');

@@ -18,10 +18,10 @@ const ROWS: [kana: string, hangul: string][] = [
   ['や ゆ よ ゃ ゅ ょ いぇ', '야유요야유요예'],
   ['ら り る れ ろ りゃ りゅ りょ', '라리루레로랴류료'],
   ['わ ゐ ゑ を ゎ うぃ うぇ うぉ', '와이에오와위웨워'],
-  ['ゕ ゖ', '카케'],
+  ['ゕ ゖ ヵ ヶ', '카케카케'],
 ];
 
-/** Every beat but っ, ん and ー, which depend on their neighbours. Keys are hiragana. */
+/** Every beat but っ, ん and ー, which depend on their neighbours. */
 export const SYLLABLES: ReadonlyMap<string, string> = new Map(
   ROWS.flatMap(([kana, hangul]) =>
     kana.split(' ').map((beat, index) => [beat, hangul.charAt(index)] as const),

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { once } from 'es-toolkit';
 import { dataPath } from '../dataPath';
+import { withModernKanji } from '../japanese';
 
 const loadGlosses = once(() => {
   const [, ...rows] = readFileSync(dataPath('lexicon', 'kanji.tsv'), 'utf8').trim().split(/\r?\n/);
@@ -12,7 +13,7 @@ export function kanjiGlosses(text: string): Record<string, string> {
   const glosses = loadGlosses();
   return Object.fromEntries(
     [...text].flatMap(char => {
-      const gloss = glosses.get(char.normalize('NFC'));
+      const gloss = glosses.get(char) ?? glosses.get(withModernKanji(char.normalize('NFC')));
       return gloss ? [[char, gloss]] : [];
     }),
   );

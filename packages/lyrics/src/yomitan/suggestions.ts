@@ -1,6 +1,6 @@
 import { field, JLPT_LEVELS, SONG_LIMITS, type Jlpt } from '@hansojeol/study';
 import { groupBy, uniq } from 'es-toolkit';
-import { isKana, toHiragana } from 'wanakana';
+import { HIRAGANA, KANJI, KATAKANA, toHiragana } from '../japanese';
 
 export interface Suggestion {
   term: string;
@@ -17,14 +17,15 @@ export const LEVELS = JLPT_LEVELS.filter(level => level !== 'none');
 
 const MAX_WORD_LENGTH = 100;
 const MAX_MEANINGS = 3;
-const JAPANESE = /[ぁ-ヶ\p{sc=Han}]/u;
+const JAPANESE = new RegExp(`[${KANJI}${HIRAGANA}${KATAKANA}]`, 'u');
+const KANA_ONLY = new RegExp(`^[${HIRAGANA}${KATAKANA}ー・]+$`);
 
 const tidy = (text: string) => text.normalize('NFC').replace(/\s+/g, ' ').trim();
 
 function inStandardForm(finding: Finding): Finding {
   const term = tidy(finding.term);
-  const kana = [tidy(finding.reading), term].find(text => isKana(text)) ?? '';
-  const reading = toHiragana(kana, { convertLongVowelMark: false, passRomaji: true });
+  const kana = [tidy(finding.reading), term].find(text => KANA_ONLY.test(text)) ?? '';
+  const reading = toHiragana(kana);
   return { ...finding, term, reading, meaningKo: finding.meaningKo && tidy(finding.meaningKo) };
 }
 
