@@ -7,10 +7,13 @@ import type { Context } from './morpheme';
 import { applyInlineReadings } from './steps/applyInlineReadings';
 import { chooseReadings } from './steps/chooseReadings';
 import { groupWords } from './steps/groupWords';
+import { guessCompounds } from './steps/guessCompounds';
 import { guessUnknown } from './steps/guessUnknown';
 import { joinCompounds } from './steps/joinCompounds';
+import { joinForeignWords } from './steps/joinForeignWords';
 import { joinNumbers } from './steps/joinNumbers';
 import { normalise } from './steps/normalise';
+import { reinterpret } from './steps/reinterpret';
 import { splitCompounds } from './steps/splitCompounds';
 import { toToken } from './steps/toToken';
 import type { AnalysedToken } from './types';
@@ -22,7 +25,15 @@ export interface Resources {
   dictionary: Dictionary;
 }
 
-const STEPS = [joinNumbers, joinCompounds, chooseReadings, guessUnknown];
+const STEPS = [
+  joinNumbers,
+  joinCompounds,
+  joinForeignWords,
+  reinterpret,
+  chooseReadings,
+  guessCompounds,
+  guessUnknown,
+];
 
 /** A line's morphemes, each with its reading settled. */
 export function readLine(source: string, { ipadic, vocabularies, lexicon, dictionary }: Resources) {

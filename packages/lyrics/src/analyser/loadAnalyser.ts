@@ -10,6 +10,7 @@ import { dictionaryWords, ownWords, shippedWords } from './lattice/wordLists';
 import { wordSource } from './lattice/wordSource';
 import { refuseOversized } from './limits';
 import { readingsOf } from './readingsOf';
+import { readLiterary } from './steps/readLiterary';
 import type { Analyser } from './types';
 
 async function loadWords() {
@@ -40,7 +41,8 @@ export async function loadAnalyser(): Promise<Analyser> {
       const lines = sourceLines.map(line => ({ ...line, text: line.text.normalize('NFC') }));
       refuseOversized(lines.map(({ text }) => text));
       const resources = entries.length ? including(entries) : shipped;
-      return lines.map(line => withHangul({ ...line, tokens: analyseLine(line.text, resources) }));
+      const analysed = lines.map(line => ({ ...line, tokens: analyseLine(line.text, resources) }));
+      return readLiterary(analysed, resources.lexicon).map(withHangul);
     },
     readingsOf(name) {
       const text = name.normalize('NFC');

@@ -9,7 +9,7 @@ interface Counter {
   /** What follows the number in Korean. */
   korean: string;
   /** Whole readings, by number. */
-  irregular?: Record<number, string>;
+  irregular?: Record<string, string>;
   /** Readings of a final digit that differ from the usual ones. */
   digits?: Record<string, string>;
   /** Whether it is voiced after さん, せん, まん and なん. */
@@ -34,6 +34,7 @@ const DAYS = {
   14: 'じゅうよっか',
   20: 'はつか',
   24: 'にじゅうよっか',
+  数: 'すうじつ',
 };
 const MONTHS = plain('かげつ', '개월');
 
@@ -66,7 +67,7 @@ const COUNTERS = new Map<string, Counter>(
     分: plain('ふん', '분'),
     分間: plain('ふんかん', '분간'),
     秒: plain('びょう', '초'),
-    歳: plain('さい', '살'),
+    歳: { ...plain('さい', '살'), irregular: { 20: 'はたち' } },
     才: plain('さい', '살'),
     歩: plain('ほ', '걸음'),
     回: plain('かい', '번'),
@@ -117,7 +118,7 @@ const DOUBLING: [counter: RegExp, number: RegExp][] = [
 ];
 
 function readCount(numeral: string, spelling: string, counter: Omit<Counter, 'korean'>): string {
-  const irregular = counter.irregular?.[valueOf(numeral)];
+  const irregular = counter.irregular?.[valueOf(numeral) || numeral];
   if (irregular) return irregular;
   const number = readNumeral(numeral).replace(
     /(よん|なな|きゅう|ぜろ)$/,
@@ -167,7 +168,10 @@ export function countedEntry(
   const counter = COUNTERS.get(spelling);
   const lemma = inKanji(numeral) + spelling;
   const sound = readCount(numeral, spelling, counter ?? { reading });
-  const listed = lexicon.spelled(lemma).find(entry => entry.reading === sound);
+  // 百合 and 八重 only look like counts.
+  const isWord = !counter && lemma === numeral + spelling;
+  const spelledAlike = lexicon.spelled(lemma);
+  const listed = spelledAlike.find(entry => entry.reading === sound) ?? (isWord && spelledAlike[0]);
   if (listed) return listed;
 
   const unit = lookUp(lexicon, {

@@ -28,6 +28,7 @@ export const DERIVATIONS: Derivation[] = [
   { of: ['ichidan'], shape: /[えけげせてねべめれ]る$/, undo: godanBefore(1), from: ['godan'], form: '가능' },
   { of: ['ichidan'], shape: /れる$/, undo: dropping(2, 'る'), from: ['ichidan'], form: '가능' },
   { of: ['ichidan'], shape: /せる$/, undo: dropping(2, 'する'), from: ['irregular-verb'], form: '가능' },
+  { of: ['ichidan'], shape: /これる$/, undo: text => text.replace(/これる$/, 'くる').replace(/来れる$/, '来る'), from: ['irregular-verb'], form: '가능' },
   // 包まれる, 響かせる, 滲ます
   { of: ['ichidan'], shape: /[わかがさたなばまら]れる$/, undo: godanBefore(2), from: ['godan'], form: '수동' },
   { of: ['ichidan'], shape: /[わかがさたなばまら]せる$/, undo: godanBefore(2), from: ['godan'], form: '사역' },
@@ -53,6 +54,8 @@ export const DERIVATIONS: Derivation[] = [
   { of: ['adnominal'], shape: /..な$/, undo: dropping(1), from: ['na-adjective'], form: '수식' },
   // お空, 彼女ら, 僕たち
   { of: NOUNS, shape: /^[おご]../, undo: text => text.replace(/^[おご御]/, ''), from: NOUNS, form: '공손' },
+  { of: NOUNS, shape: /^お.+[いきぎしちびみり]$/, undo: text => withVowel(text.slice(1), 'u'), from: ['godan'], form: '공손' },
+  { of: NOUNS, shape: /^お../, undo: text => `${text.slice(1)}る`, from: ['ichidan'], form: '공손' },
   { of: ['pronoun'], shape: /..(ら|たち)$/, undo: text => text.replace(/(ら|等|たち|達)$/, ''), from: ['pronoun'], form: '복수' },
   // The 空 of 茜空, and メロディ and メロディー
   { of: ['suffix'], shape: /^[がぎぐげござじずぜぞだぢづでどばびぶべぼ]/, undo: unvoiced, from: ['suffix', ...NOUNS] },

@@ -16,6 +16,8 @@ export interface Query {
   reading: string;
   /** What it could be where it stands, likeliest first. */
   pos: PartOfSpeech[];
+  /** Passes over the word's own entry: this 進める is a form of 進む. */
+  isDerived?: boolean;
 }
 
 export interface Match {
@@ -80,5 +82,12 @@ function derived(lexicon: Lexicon, { spelling, reading, pos }: Query): Match | u
 }
 
 /** The entry for a word under any of its spellings, or else the entry that it derives from. */
-export const lookUp = (lexicon: Lexicon, query: Query) =>
-  best(entriesFor(lexicon, query), query, []) ?? derived(lexicon, query);
+export function lookUp(lexicon: Lexicon, query: Query): Match | undefined {
+  const direct = best(query.isDerived ? [] : entriesFor(lexicon, query), query, []);
+  if (!direct) return derived(lexicon, query);
+  // In kana, いえる is sooner a form of everyday 言う than the far harder 癒える.
+  const mayBeForm =
+    direct.entry.pos === 'ichidan' && hasKanji(direct.entry.lemma) && !hasKanji(query.spelling);
+  const form = mayBeForm && derived(lexicon, query);
+  return form && difficultyOf(direct.entry) - difficultyOf(form.entry) > 3 ? form : direct;
+}

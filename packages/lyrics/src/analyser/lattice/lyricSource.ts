@@ -1,51 +1,60 @@
-import { memoize } from 'es-toolkit';
 import { hasKanji, hasKatakana } from '../../japanese';
-import type { Lexicon } from '../../lexicon';
-import { GAP, matchOf, type Candidate, type Morpheme } from '../morpheme';
-import { EXTRA_ENDINGS } from '../rules/extraEndings';
+import { difficultyOf, type Lexicon } from '../../lexicon';
+import { matchOf } from '../matchOf';
+import { describe, GAP, uninflected, type Candidate, type Morpheme } from '../morpheme';
+import { COSTS_IN_SONGS } from '../rules/costs';
+import { EXTRA, EXTRA_ENDINGS } from '../rules/extraEndings';
 import type { Ipadic } from './ipadic';
 import type { Source } from './vocabulary';
 import { prefixesOf } from './wordSource';
 
-/** IPADIC learnt its costs from newspapers. These tags and forms are rarer in songs. */
-const RARE_IN_SONGS: [RegExp, cost: number][] = [
-  [/^(フィラー|その他)/, 3000],
-  [/体言接続特殊２|連用ゴザイ接続/, 4000],
-  [/^形容詞.* 文語基本形/, 1500],
-  [/^助動詞 命令ｅ/, 4000],
-  [/^名詞,接尾,(人名|地域)/, 1000],
-  [/^動詞,自立 命令(ｅ|ｒｏ|ｉ)/, -1000],
-];
-
 const isName = ({ tag }: Morpheme) => tag.startsWith('名詞,固有名詞');
 
-function unlistedCost(morpheme: Morpheme): number {
-  if (isName(morpheme))
-    return morpheme.spelling.length > 1 && hasKanji(morpheme.spelling) ? 2000 : 6000;
-  if (hasKatakana(morpheme.spelling)) return 1000;
-  if (morpheme.tag.startsWith('助詞')) return 8000;
-  return hasKanji(morpheme.spelling) || /^(動詞,[非接]|助動詞)/.test(morpheme.tag) ? 0 : 3000;
+function unlistedCost({ spelling, tag }: Morpheme): number {
+  if (tag.includes('固有名詞')) return /^\p{sc=Han}{2,3}$/u.test(spelling) ? 2000 : 7000;
+  // 紅蓮の炎 is better read word by word.
+  if (/\p{sc=Han}の\p{sc=Han}/u.test(spelling)) return 7000;
+  if (hasKatakana(spelling)) return 1000;
+  if (tag.startsWith('助詞')) return 8000;
+  if (/^(接頭詞|名詞,接尾,一般)/.test(tag)) return 2000;
+  return hasKanji(spelling) || /^(動詞,[非接]|助動詞)/.test(tag) ? 0 : 3500;
+}
+
+/** Songs keep to the lexicon's words, and leave only the easier ones in kana. */
+function rarityCost(morpheme: Morpheme, lexicon: Lexicon): number {
+  const entry = matchOf(lexicon, morpheme)?.entry;
+  if (!entry || (isName(morpheme) && entry.pos !== 'name')) return unlistedCost(morpheme);
+  const { base, tag } = morpheme;
+  if (!hasKanji(entry.lemma) || hasKanji(base) || hasKatakana(base) || /非自立|接尾/.test(tag))
+    return 0;
+  return (
+    500 * difficultyOf(entry) +
+    (entry.variants.includes(base) ? -1000 : 1500) -
+    500 * Math.max(morpheme.spelling.length - 2, 0)
+  );
+}
+
+function reprice(candidate: Candidate): void {
+  const description = describe(candidate.morpheme);
+  const [, cost = 0, exceptBefore] =
+    COSTS_IN_SONGS.find(([pattern]) => pattern.test(description)) ?? [];
+  if (exceptBefore) candidate.surcharge = { cost, exceptBefore };
+  else candidate.cost += cost;
 }
 
 function extraEndings(ipadic: Ipadic): Candidate[] {
-  const auxiliary = (spelling: string) => {
+  const described = (start: string) => {
+    const [spelling = ''] = start.split(' ');
     const found = ipadic
       .spelled(spelling)
-      .find(({ morpheme }) => morpheme.tag === '助動詞' && morpheme.base === spelling);
-    if (!found) throw new Error(`IPADIC has no auxiliary ${spelling}`);
+      .find(({ morpheme }) => describe(morpheme).startsWith(start));
+    if (!found) throw new Error(`IPADIC has no ${start}`);
     return found;
   };
-  return EXTRA_ENDINGS.map(([spelling, base, follows, precedes, cost]) => ({
-    morpheme: {
-      ...auxiliary(precedes).morpheme,
-      spelling,
-      reading: spelling,
-      base,
-      baseReading: base,
-      conjugation: '追加',
-    },
-    left: auxiliary(follows).left,
-    right: auxiliary(precedes).right,
+  return EXTRA_ENDINGS.map(([spelling, , follows, precedes, cost]) => ({
+    morpheme: { ...uninflected(spelling, spelling, '助動詞'), conjugation: EXTRA, form: '基本形' },
+    left: described(follows).left,
+    right: described(precedes).right,
     cost,
   }));
 }
@@ -54,9 +63,6 @@ function extraEndings(ipadic: Ipadic): Candidate[] {
 export function lyricSource(ipadic: Ipadic, lexicon: Lexicon, others: Source[]): Source {
   const endings = extraEndings(ipadic);
   const endingPrefixes = prefixesOf(endings.map(({ morpheme }) => morpheme.spelling));
-  const rarity = memoize(
-    (kind: string) => RARE_IN_SONGS.find(([pattern]) => pattern.test(kind))?.[1] ?? 0,
-  );
 
   return {
     hasPrefix: prefix =>
@@ -68,10 +74,7 @@ export function lyricSource(ipadic: Ipadic, lexicon: Lexicon, others: Source[]):
         .spelled(spelling)
         .filter(({ morpheme }) => !morpheme.tag.startsWith(GAP) && !hasKanji(morpheme.reading));
       const added = others.flatMap(source => source.spelled(spelling));
-      for (const candidate of known) {
-        if (!matchOf(lexicon, candidate.morpheme))
-          candidate.cost += unlistedCost(candidate.morpheme);
-      }
+      for (const candidate of known) candidate.cost += rarityCost(candidate.morpheme, lexicon);
       for (const candidate of added) {
         // Where IPADIC has the spelling, its own order of readings stands.
         const isAlike = ({ morpheme }: Candidate) =>
@@ -79,8 +82,7 @@ export function lyricSource(ipadic: Ipadic, lexicon: Lexicon, others: Source[]):
         if (hasKanji(spelling) && known.some(isAlike)) candidate.cost += 4000;
       }
       const candidates = [...known, ...added];
-      for (const candidate of candidates)
-        candidate.cost += rarity(`${candidate.morpheme.tag} ${candidate.morpheme.form}`);
+      candidates.forEach(reprice);
       return [...candidates, ...endings.filter(({ morpheme }) => morpheme.spelling === spelling)];
     },
   };

@@ -32,6 +32,9 @@ const LINE_ENDS = PAUSE.map(([kind, cost]) => edge(kind, cost));
 /** No neighbour makes up for being this much dearer than the best path to the same place. */
 const BEAM = 14_000;
 
+/** A respelled word never bites into a loanword: なドリンク holds no など. */
+const INTO_KATAKANA = /^[ぁ-ゖ]+[ァ-ヴ][ァ-ヴー]+$/;
+
 function piecesOf(last: Path | undefined): Piece[] {
   const pieces: Piece[] = [];
   for (let path = last; path?.previous; path = path.previous) {
@@ -77,10 +80,16 @@ export function segment(line: string, vocabularies: Vocabulary[], { connection }
       applies ||= character !== line[at];
       if (character !== OMITTED || at === start || line[at] === OMITTED)
         prefix = vocabulary.extend(prefix, character);
-      if (!prefix || !applies) continue;
+      if (!prefix?.candidates.length || !applies) continue;
+      if (text !== line && INTO_KATAKANA.test(line.slice(start, at + 2))) continue;
       for (const candidate of prefix.candidates) {
         if (only && !only.test(candidate.morpheme.tag)) continue;
-        (endingAt[at + 1] ??= []).push(cheapest(paths, candidate, prefix.candidates, at + 1, cost));
+        const { surcharge } = candidate;
+        const extra =
+          surcharge && !surcharge.exceptBefore.test(text.slice(at + 1)) ? surcharge.cost : 0;
+        (endingAt[at + 1] ??= []).push(
+          cheapest(paths, candidate, prefix.candidates, at + 1, cost + extra),
+        );
       }
     }
   }

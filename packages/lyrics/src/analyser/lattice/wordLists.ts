@@ -26,6 +26,9 @@ function listedCost(spelling: string, entry: LexiconEntry): number {
   const usual = isVerb(entry.pos) ? 8500 : (COSTS[entry.pos] ?? USUAL_COST);
   if (spelling.length === 1)
     return usual + (hasKanji(spelling) ? 1500 : 3500) + 300 * difficultyOf(entry);
+  // 彼の is hardly ever あの.
+  if (hasKanji(spelling) && !hasKanji(entry.lemma))
+    return usual + (hasHiragana(spelling) ? 2500 : 0);
   if (hasKanji(spelling) || !hasHiragana(spelling)) return usual - 500;
   // Long runs of kana rarely spell a word by chance, and easy words are the ones left in kana.
   const unlisted = spellingsOf(entry).includes(spelling) ? 0 : 1200;

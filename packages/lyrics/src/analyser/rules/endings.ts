@@ -10,7 +10,6 @@ export const NEGATIVE = '부정';
 export const PASSIVE = '수동';
 export const POTENTIAL = '가능';
 export const CONNECTIVE = '연결';
-export const LITERARY_INTENT = '의지·추량(문어)';
 
 /** What joins the verb or adjective before it, by IPADIC's tag and base, and what the step is called. */
 export const ENDINGS: [tag: RegExp, names: Map<string, string>][] = [
@@ -24,13 +23,10 @@ export const ENDINGS: [tag: RegExp, names: Map<string, string>][] = [
       たい: '희망',
       う: '의지·권유',
       'まい まじ じ': '부정 의지·추량',
-      なくちゃ: '의무·부정 조건',
       べし: '당위(문어)',
       き: '과거(문어)',
       けり: '과거·영탄(문어)',
       'たり り つ': '완료(문어)',
-      'む ばや': LITERARY_INTENT,
-      らむ: '추량(문어)',
       る: '수동·자발(문어)',
     }),
   ],
@@ -58,7 +54,7 @@ export const ENDINGS: [tag: RegExp, names: Map<string, string>][] = [
       'てく でく': '~해 가다',
       たげる: '~해 주다',
       なさる: '높임',
-      'すぎる 過ぎる': '지나침',
+
       やすい: '~하기 쉽다',
       'がたい 難い にくい づらい': '~하기 어렵다',
     }),
@@ -86,7 +82,7 @@ export const SPECIAL_ENDINGS: [RegExp, name: string][] = [
   [/^[ただ]ろ 特殊・タ$/, '과거 추측'],
   [/^だ 特殊・タ$/, '과거'],
   [/^ず 特殊・ヌ$/, NEGATIVE],
-  [/^ぬる? 追加$/, '완료(문어)'],
+  [/^て $/, CONNECTIVE],
 ];
 
 /** What the form of a word's last morpheme says, when no ending follows. */

@@ -1,27 +1,52 @@
-/**
- * Literary and spoken endings that IPADIC lacks or hardly ever chooses. Each attaches to what the
- * first of two everyday auxiliaries attaches to, and is followed by what follows the second.
- */
-export const EXTRA_ENDINGS: [
-  spelling: string,
-  base: string,
-  follows: string,
-  precedes: string,
-  cost: number,
-][] = [
-  ['し', 'き', 'ます', 'た', 8000], // 過ぎし日
-  ['にし', 'き', 'ます', 'た', 11000], // 散りにし花
-  ['ぬ', 'ぬ', 'ます', 'ます', 10000], // 花散りぬ
-  ['ぬる', 'ぬ', 'ます', 'た', 9500],
-  ['けり', 'けり', 'ます', 'ます', 8000],
-  ['にけり', 'けり', 'ます', 'ます', 6000],
-  ['たる', 'たり', 'ます', 'た', 8500], // 荒れたる庭
-  ['む', 'む', 'ぬ', 'た', 9500], // 行かむ
-  ['ばや', 'ばや', 'ぬ', 'ます', 9500],
-  ['るる', 'る', 'ぬ', 'た', 8500], // 偲ばるる
-  ['らん', 'らむ', 'べし', 'ます', 10500], // 散るらん
-  ['らむ', 'らむ', 'べし', 'ます', 8000],
-  ['ねー', 'ない', 'ない', 'ない', 8000], // 知らねー
-  ['なくちゃ', 'なくちゃ', 'ない', 'ない', 5000],
-  ['なきゃ', 'なくちゃ', 'ない', 'ない', 5000],
+// Everyday morphemes, by the start of their description.
+const MASU = 'ます 助動詞';
+const NAI = 'ない 助動詞';
+const NU = 'ぬ 助動詞';
+const TA = 'た 助動詞 特殊・タ ';
+const BESHI = 'べし 助動詞';
+const TE = 'て 助詞,接続助詞';
+const DE = 'で 助詞,接続助詞';
+const NO = 'ん 名詞,非自立';
+const SA = 'さ 名詞,接尾';
+const BEFORE_NAI = 'れ 動詞,接尾 一段 未然形';
+
+export const LITERARY_INTENT = '의지·추량(문어)';
+
+type Row = [spelling: string, name: string, follows: string, precedes: string, cost: number];
+
+const afterTe = (rest: string, name: string, precedes: string, cost: number): Row[] => [
+  [`て${rest}`, name, TE, precedes, cost],
+  [`で${rest}`, name, DE, precedes, cost + 1500],
 ];
+
+/**
+ * Literary and spoken endings that IPADIC lacks or hardly ever chooses. Each attaches to whatever
+ * one everyday morpheme attaches to, and is followed by whatever follows another.
+ */
+export const EXTRA_ENDINGS: Row[] = [
+  ['し', '과거(문어)', MASU, TA, 8000], // 過ぎし日
+  ['にし', '과거(문어)', MASU, TA, 11000], // 散りにし花
+  ['ぬ', '완료(문어)', MASU, MASU, 10000], // 花散りぬ
+  ['ぬる', '완료(문어)', MASU, TA, 9500],
+  ['けり', '과거·영탄(문어)', MASU, MASU, 8000],
+  ['にけり', '과거·영탄(문어)', MASU, MASU, 6000],
+  ['たる', '완료(문어)', MASU, TA, 8500], // 荒れたる庭
+  ['たまえ', '명령(문어)', MASU, MASU, 5000],
+  ['む', LITERARY_INTENT, NU, TA, 9500], // 行かむ
+  ['ばや', LITERARY_INTENT, NU, MASU, 9500],
+  ['るる', '수동·자발(문어)', NU, TA, 8500], // 偲ばるる
+  ['らん', '추량(문어)', BESHI, MASU, 10500], // 散るらん
+  ['らむ', '추량(문어)', BESHI, MASU, 8000],
+  ['たさ', '희망의 명사형', MASU, SA, 6500], // 会いたさ
+  ['なくちゃ', '의무·부정 조건', NAI, NAI, 5000],
+  ['なきゃ', '의무·부정 조건', NAI, NAI, 5000],
+  ['やし', '강조', MASU, BEFORE_NAI, 5000], // 眠れやしない
+  ...afterTe('ん', '진행·상태', NO, 5500), // してんだ
+  ...afterTe('ん', '진행·상태', TA, 8000), // してんの
+  ...afterTe('らん', '계속 ~할 수 있다', BEFORE_NAI, 6000), // やってらんない
+  ...afterTe('こう', '~해 가자', MASU, 7500), // 歩いてこう
+  ...afterTe('け', '~해 가라', MASU, 7500), // 飛んでけ
+];
+
+/** Stands in the place of these endings' conjugation. */
+export const EXTRA = '追加';

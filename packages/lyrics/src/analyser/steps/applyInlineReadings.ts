@@ -24,7 +24,7 @@ function firstCovered(
   const isTooShort = () => reading.length > 3 * from(first).length + 1;
   while (
     isKanjiOnly(first - 1) &&
-    (isTooShort() || is(pieces[first], /接尾/) || is(pieces[first - 1], /接頭/))
+    (isTooShort() || is(pieces[first], /接尾/) || (first < last && is(pieces[first - 1], /接頭/)))
   )
     first--;
   return first;

@@ -1,7 +1,10 @@
+import { minBy } from 'es-toolkit';
 import { hasKanji } from '../../japanese';
-import { GAP, is, matchOf, type Context, type Morpheme, type Piece } from '../morpheme';
+import { difficultyOf } from '../../lexicon';
+import { matchOf, perMorpheme } from '../matchOf';
+import { GAP, is, POTENTIAL_VERB, type Context, type Morpheme, type Piece } from '../morpheme';
 import { NOUN_READINGS } from '../rules/nounReadings';
-import { USUAL_READINGS } from '../rules/usualReadings';
+import { READINGS_AFTER_NAMES, USUAL_READINGS } from '../rules/usualReadings';
 import { VERB_READINGS } from '../rules/verbReadings';
 import { surroundings, type Step } from './step';
 
@@ -39,16 +42,23 @@ function byContext(piece: Piece, stem: string, okurigana: string, text: string) 
 }
 
 /** IPADIC's first reading is sometimes one that neither the lexicon nor JMdict thinks usual. */
-function byCurrency(piece: Piece, { lexicon, dictionary }: Context) {
-  if (matchOf(lexicon, piece.morpheme)) return undefined;
-  const substitutes = substitutesFor(piece).filter(other => !AFFIX.test(other.tag));
-  const isCommon = ({ base, baseReading }: Morpheme) =>
-    dictionary.spelled(base).some(word => word.isCommon && word.reading === baseReading);
-  return (
-    substitutes.find(other => matchOf(lexicon, other)) ??
-    (isCommon(piece.morpheme) ? undefined : substitutes.find(isCommon))
+const byCurrency = perMorpheme((lexicon, morpheme, piece: Piece, { dictionary }: Context) => {
+  const rarity = (each: Morpheme) => {
+    const match = matchOf(lexicon, each);
+    const isCommon = dictionary
+      .spelled(each.base)
+      .some(word => word.isCommon && word.reading === each.baseReading);
+    const inLexicon = match
+      ? difficultyOf(match.entry) + (match.entry.lemma === each.base ? 0 : 4)
+      : 10;
+    return inLexicon + (isCommon ? 0 : 4) + (each === morpheme ? 0 : 2.5);
+  };
+  const substitutes = substitutesFor(piece).filter(
+    ({ tag, reading, conjugation }) =>
+      reading !== morpheme.reading && !AFFIX.test(tag) && conjugation !== POTENTIAL_VERB,
   );
-}
+  return substitutes.length ? minBy([morpheme, ...substitutes], rarity) : undefined;
+});
 
 function isInCompound(pieces: Piece[], index: number): boolean {
   const [previous, piece, next] = [pieces[index - 1], pieces[index], pieces[index + 1]];
@@ -72,13 +82,16 @@ export const chooseReadings: Step = (pieces, context) =>
     const okurigana = okuriganaOf(piece.morpheme);
     const stem = spelling.slice(0, spelling.length - okurigana.length);
 
-    const settled = byContext(piece, stem, okurigana, context.text);
+    const [title] =
+      (is(pieces[index - 1], /固有名詞|未知/) && READINGS_AFTER_NAMES.get(spelling)) || [];
+    const settled =
+      (title && readAs(piece, title)) || byContext(piece, stem, okurigana, context.text);
     if (settled) return { ...piece, morpheme: settled, readBy: 'context' };
     if (isInCompound(pieces, index)) return piece;
 
     const usual = USUAL_READINGS.get(stem)
       ?.map(reading => readAs(piece, reading + okurigana))
       .find(Boolean);
-    const morpheme = usual ?? byCurrency(piece, context);
+    const morpheme = usual ?? byCurrency(context.lexicon, piece.morpheme, piece, context);
     return morpheme ? { ...piece, morpheme } : piece;
   });

@@ -1,9 +1,17 @@
 import type { Token } from '@hansojeol/study';
 import { uniq, uniqBy } from 'es-toolkit';
 import { readingsOfKanji } from '../../furigana';
-import { hasKanji } from '../../japanese';
-import { difficultyOf, isAffix, isGrammar, type LexiconEntry, type Match } from '../../lexicon';
-import { is, matchOf, type Context, type Piece } from '../morpheme';
+import { hasKanji, unvoiced } from '../../japanese';
+import {
+  difficultyOf,
+  isAffix,
+  isGrammar,
+  spellingsOf,
+  type LexiconEntry,
+  type Match,
+} from '../../lexicon';
+import { matchOf } from '../matchOf';
+import { is, type Context, type Piece } from '../morpheme';
 import { EVEN_READINGS, USUAL_READINGS } from '../rules/usualReadings';
 import type { Doubt } from '../types';
 import { okuriganaOf, substitutesFor } from './chooseReadings';
@@ -38,7 +46,7 @@ function otherReadings(head: Piece, chosen: LexiconEntry, tail: string, { lexico
   const isEven = lists(EVEN_READINGS, reading);
   if (!isEven && (spelling.length === 1 || lists(USUAL_READINGS, reading))) return [];
   const others = substitutesFor(head).flatMap(other => {
-    const entry = other.reading !== reading && matchOf(lexicon, other)?.entry;
+    const entry = unvoiced(other.reading) !== unvoiced(reading) && matchOf(lexicon, other)?.entry;
     const isRival =
       entry &&
       (isEven
@@ -52,13 +60,12 @@ function otherReadings(head: Piece, chosen: LexiconEntry, tail: string, { lexico
 function otherWords(head: Piece, { entry, others }: Match) {
   // A word that is normally written in kana (する, こと) needs no second look.
   if (!hasKanji(entry.lemma) || is(head, /非自立|接尾|代名詞/)) return [];
-  const lists = ({ lemma, variants }: LexiconEntry) =>
-    lemma === head.morpheme.base || variants.includes(head.morpheme.base);
-  return others
-    .filter(
-      other => other.pos === entry.pos && (lists(entry) ? lists(other) : isLikely(other, entry)),
-    )
-    .map(asAlternative);
+  const isSeenInKana = (each: LexiconEntry) => spellingsOf(each).includes(each.reading);
+  const isRival = (other: LexiconEntry) =>
+    isSeenInKana(entry) && !isSeenInKana(other)
+      ? difficultyOf(other) <= difficultyOf(entry)
+      : isLikely(other, entry);
+  return others.filter(other => other.pos === entry.pos && isRival(other)).map(asAlternative);
 }
 
 /** Flags a word only where an editor might well decide otherwise. `tail` is how its endings sound. */

@@ -11,6 +11,7 @@ import {
   POTENTIAL,
   SPECIAL_ENDINGS,
 } from '../rules/endings';
+import { EXTRA, EXTRA_ENDINGS } from '../rules/extraEndings';
 
 /** What one tap selects: a head with its endings. */
 export interface Word {
@@ -31,8 +32,10 @@ function endingName(last: Piece, next: Piece): string | undefined {
       is(last, /^名詞,(形容動詞語幹|接尾,助動詞語幹)/) && is(next, /^助動詞|副詞化|接尾/);
     return takesIn ? AFTER_NA_ADJECTIVE.get(spelling) : undefined;
   }
+  if (conjugation === EXTRA) return EXTRA_ENDINGS.find(([ending]) => ending === spelling)?.[1];
   if (base === 'う' && COPULA.test(last.morpheme.conjugation)) return '추측';
-  if (spelling === 'でし' && last.morpheme.base === 'ん') return '';
+  // ませんでした and ずに add no step of their own.
+  if (['んでし', 'ずに'].includes(last.morpheme.spelling + spelling)) return '';
   if (base === 'ない' && last.morpheme.form === '連用テ接続') return NEGATIVE;
   const kind = `${spelling} ${conjugation}`;
   const special = SPECIAL_ENDINGS.find(([pattern]) => pattern.test(kind));

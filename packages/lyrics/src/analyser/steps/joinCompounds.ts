@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { hasKanji, hasKatakana } from '../../japanese';
+import { hasHiragana, hasKanji, hasKatakana, toHiragana } from '../../japanese';
 import { difficultyOf, isAffix, isGrammar, isVerb, type LexiconEntry } from '../../lexicon';
 import { asItStands, tagOf } from '../lattice/wordSource';
 import {
@@ -25,25 +25,38 @@ interface Run {
   lead: string;
   /** Whether nothing but gaps stands on either side. */
   isAlone: boolean;
+  isAfterTe: boolean;
   isBeforeEnding: boolean;
 }
 
 /** Whether an entry that is spelled like these pieces is what they say, and no coincidence. */
-function isMeant(entry: LexiconEntry, spelling: string, { parts, isAlone }: Run): boolean {
+function isMeant(
+  entry: LexiconEntry,
+  spelling: string,
+  { parts, isAlone, isAfterTe }: Run,
+): boolean {
   const isDistinct = hasKanji(spelling) || hasKatakana(spelling);
-  if (isGrammar(entry.pos))
+  const [first] = parts;
+  const hasGrammar = parts.some(part => is(part, GRAMMAR));
+  if (isGrammar(entry.pos)) {
+    if (is(first, /接続助詞|接尾/) || first?.morpheme.conjugation === '特殊・タ') return false;
     return (
-      parts.every(part => is(part, GRAMMAR) || part.morpheme.base === 'ない') &&
-      !is(parts[0], /接続助詞/) &&
-      !parts[0]?.morpheme.conjugation.endsWith('タ')
+      spelling.length > 4 || parts.every(part => is(part, GRAMMAR) || part.morpheme.base === 'ない')
     );
+  }
+  // 彼 + の is not あの, although that can be spelled 彼の.
+  const soundsOtherwise = first && !entry.reading.startsWith(first.morpheme.reading.charAt(0));
+  if (hasGrammar && entry.lemma !== spelling && (soundsOtherwise || entry.pos === 'adnominal'))
+    return false;
   if (isAlone && (isDistinct || entry.lemma === spelling)) return true;
   if (isAffix(entry.pos) || entry.pos === 'conjunction' || entry.pos === 'interjection')
     return spelling.length > 4;
-  if (is(parts[0], /^(動詞,非自立|助動詞)/)) return false;
-  if (entry.pos === 'expression') return isDistinct || spelling.length > 3;
-  if (is(parts[0], /^助/)) return false;
-  return isDistinct || spelling.length > (parts.some(part => is(part, GRAMMAR)) ? 4 : 3);
+  if (isAfterTe && is(first, /非自立/)) return false;
+  if (entry.pos === 'expression')
+    return !is(first, /^助動詞/) && (isDistinct || spelling.length > 3 || is(first, /代名詞/));
+  if (is(first, /^助/) || (hasGrammar && is(first, /接尾/))) return false;
+  if (is(first, /代名詞/) && spelling.endsWith('か')) return true;
+  return isDistinct || spelling.length > (hasGrammar && entry.lemma !== spelling ? 4 : 3);
 }
 
 function listedEntry(
@@ -53,15 +66,18 @@ function listedEntry(
   { lexicon }: Context,
   inflects: boolean,
 ) {
-  const entries = lexicon
-    .spelled(spelling)
-    .filter(
-      entry =>
-        (entry.pos === 'expression' ||
-          isGrammar(entry.pos) ||
-          inflects === (isVerb(entry.pos) || entry.pos === 'i-adjective')) &&
-        isMeant(entry, spelling, run),
-    );
+  // ナニモカモ may have been cut into folded and unfolded pieces.
+  const spelled = lexicon.spelled(
+    hasHiragana(spelling) && !lexicon.spelled(spelling).length ? toHiragana(spelling) : spelling,
+  );
+  const isPhrase = (entry: LexiconEntry) => entry.pos === 'expression';
+  const entries = (spelled.length ? spelled : lexicon.read(spelling).filter(isPhrase)).filter(
+    entry =>
+      (entry.pos === 'expression' ||
+        isGrammar(entry.pos) ||
+        inflects === (isVerb(entry.pos) || entry.pos === 'i-adjective')) &&
+      isMeant(entry, spelling, run),
+  );
   if (entries.length < 2) return entries[0];
   const sound = readingOf(run.parts.slice(0, -1)) + reading;
   return entries.find(entry => entry.reading === sound) ?? minBy(entries, difficultyOf);
@@ -88,7 +104,7 @@ function asInflected(run: Run, context: Context): Piece | undefined {
       entry.reading.slice(0, cut + keepsFirstSound) + morpheme.reading.slice(keepsFirstSound),
     base: lead + morpheme.base,
     baseReading: entry.reading,
-    tag: kind,
+    tag: isGrammar(entry.pos) ? '助動詞' : kind,
     entry,
   });
 }
@@ -110,6 +126,24 @@ const rivalsOf = (spelling: string, { lexicon }: Context) =>
     .spelled(spelling)
     .flatMap(({ reading, pos }) => asItStands(spelling, { reading, pos, cost: 0 }));
 
+/** 星 + くず: a listed noun, with kana for its second kanji. */
+function asPartlyKana(
+  { parts, last, isBeforeEnding }: Run,
+  { lexicon }: Context,
+): Piece | undefined {
+  if (
+    isBeforeEnding ||
+    !is(last, /^(名詞,(一般|接尾,一般|未知)|動詞,自立)/) ||
+    !is(parts[0], /^名詞,一般/)
+  )
+    return undefined;
+  const spelling = spellingOf(parts);
+  if (!/^\p{sc=Han}[ぁ-ゖ]{2,3}$/u.test(spelling) || !/^(連用形|)$/.test(last.morpheme.form))
+    return undefined;
+  const entry = lexicon.respelled(spelling, readingOf(parts)).find(({ pos }) => pos === 'noun');
+  return entry && spanning(parts, uninflected(spelling, entry.reading, NOUN, entry));
+}
+
 /** 牛 + 丼: JMdict knows how the nouns sound together. */
 function asDictionaryWord(
   { parts, lead, last, isBeforeEnding }: Run,
@@ -123,7 +157,8 @@ function asDictionaryWord(
   const spelling = lead + last.morpheme.spelling;
   // Songs drop particles, so 今 + 夜 or 君 + 色 meet by chance.
   const mayBeChance =
-    parts.some(part => is(part, /代名詞|数量/)) || last.morpheme.form === '連用形';
+    parts.some(part => is(part, /代名詞|数量/)) ||
+    (last.morpheme.form === '連用形' && !parts[0]?.morpheme.form);
   const words = dictionary.spelled(spelling).filter(word => word.isCommon || !mayBeChance);
   const likeliest = words.filter(word => word.isCommon === words[0]?.isCommon);
   const word = likeliest.find(({ reading }) => reading === readingOf(parts)) ?? likeliest[0];
@@ -145,12 +180,16 @@ export const joinCompounds = joining((pieces, index, context) => {
       last,
       lead: spellingOf(parts.slice(0, -1)),
       isAlone: !isWord(pieces[index - 1]) && !isWord(pieces[end]),
+      isAfterTe: /^[てで]$/.test(pieces[index - 1]?.morpheme.spelling ?? ''),
       isBeforeEnding:
         is(pieces[end], /^(助動詞|助詞,接続助詞|動詞,[非接])/) &&
         !/ダ|デス/.test(pieces[end]?.morpheme.conjugation ?? ''),
     };
     const joined =
-      asInflected(run, context) ?? asListed(run, context) ?? asDictionaryWord(run, context);
+      asInflected(run, context) ??
+      asListed(run, context) ??
+      asPartlyKana(run, context) ??
+      asDictionaryWord(run, context);
     if (joined) return joined;
   }
   return undefined;

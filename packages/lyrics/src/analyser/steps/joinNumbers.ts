@@ -3,7 +3,7 @@ import { GAP, is, spanning, spellingOf, uninflected, type Piece } from '../morph
 import { COUNTS_BY_CONTEXT } from '../rules/counts';
 import { joining, runFrom, surroundings } from './step';
 
-export const COUNT = '名詞,副詞可能,数量';
+const COUNT = '名詞,副詞可能,数量';
 
 const isNumeral = ({ morpheme }: Piece) =>
   /^(?:\d[\d,.]*|[何数幾]?[〇零一二三四五六七八九十百千万億兆]+)$/.test(morpheme.spelling);
@@ -41,6 +41,9 @@ export const joinNumbers = joining((pieces, index, { text, lexicon }) => {
 
   const numeral = spellingOf(digits);
   if (next && (is(next, /助数詞/) || isCounter(next.morpheme.spelling))) {
+    const clue = COUNTS_BY_CONTEXT.get(numeral + next.morpheme.spelling);
+    if (clue && !clue.test(surroundings(text, next.start - numeral.length, next.end)))
+      return undefined;
     return counted([...digits, next], numeral, next.morpheme);
   }
   if (/^[\d,.]+$/.test(numeral)) return spanning(digits, uninflected(numeral, numeral, GAP));

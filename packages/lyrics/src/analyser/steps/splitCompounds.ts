@@ -1,6 +1,7 @@
 import { furiganaOf } from '../../furigana';
 import { hasKanji, hasKatakana, vowelOf, withVowel } from '../../japanese';
-import { matchOf, NOUN, uninflected, type Context, type Morpheme, type Piece } from '../morpheme';
+import { matchOf } from '../matchOf';
+import { NOUN, uninflected, type Context, type Morpheme, type Piece } from '../morpheme';
 import type { Step } from './step';
 
 /** Second verbs that keep their own sense after any first verb. */
@@ -68,7 +69,9 @@ function halves(
   }
 
   if (!hasKanji(whole.spelling) && !hasKatakana(whole.spelling)) return undefined;
-  const first = listed(uninflected(front, frontSound, NOUN));
+  const head = uninflected(front, frontSound, NOUN);
+  // A long front half is split again in its turn.
+  const first = /^\p{sc=Han}{4,}$/u.test(front) && back.length > 1 ? head : listed(head);
   const tail = uninflected(back, backSound, '名詞,接尾,一般');
   const second = listed(tail);
   // One kanji is enough beside a whole word: 審判 + 員, 再 + 出発.
@@ -90,7 +93,7 @@ function split(piece: Piece, context: Context): Piece[] {
     return [
       { morpheme: first, start, end: start + written, rivals: [] },
       { morpheme: second, start: start + written, end, rivals: [] },
-    ];
+    ].flatMap(half => split(half, context));
   }
   return [piece];
 }

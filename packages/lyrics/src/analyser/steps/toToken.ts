@@ -1,14 +1,13 @@
 import { furiganaOf } from '../../furigana';
 import { hasKanji, scriptOf, toHiragana, withoutBracketedKana } from '../../japanese';
-import { isGrammar, type Match } from '../../lexicon';
-import { is, matchOf, UNKNOWN, type Context, type Piece } from '../morpheme';
-import { HOMOPHONE_CLUES } from '../rules/homophones';
+import { isGrammar } from '../../lexicon';
+import { is, type Context, type Piece } from '../morpheme';
 import type { AnalysedToken } from '../types';
+import { chooseHomophone } from './chooseHomophone';
 import { okuriganaOf } from './chooseReadings';
 import { doubtAbout } from './doubtAbout';
 import type { Word } from './groupWords';
 import type { NormalisedLine } from './normalise';
-import { surroundings } from './step';
 
 const asSung = (kana: string) => toHiragana(kana).replaceAll('〜', 'ー');
 
@@ -22,16 +21,6 @@ export function soundOf({ morpheme, start, end, sung }: Piece, text: string): st
   return stem + asSung(/[ぁ-ゖァ-ヴー〜]*$/.exec(written)?.[0] ?? '');
 }
 
-/** Of the words that the same kana spell, the one that the words around it point to. */
-function byClues(match: Match, { start, end }: Piece, text: string): Match {
-  if (!match.others.length) return match;
-  const around = surroundings(text, start, end);
-  const entry = [match.entry, ...match.others].find(({ lemma }) =>
-    HOMOPHONE_CLUES[lemma]?.test(around),
-  );
-  return entry ? { ...match, entry, others: [] } : match;
-}
-
 export function toToken(
   word: Word,
   source: string,
@@ -39,7 +28,7 @@ export function toToken(
   context: Context,
 ): AnalysedToken {
   const { head } = word;
-  const { text, lexicon } = context;
+  const { text } = context;
   const [charStart = 0, charEnd = 0] = [line.starts[head.start], line.ends[word.end - 1]];
   const surface = source.slice(charStart, charEnd);
   const tail = asSung(
@@ -48,11 +37,7 @@ export function toToken(
   );
   const reading = soundOf(head, text) + tail;
 
-  const isStrayKana =
-    head.morpheme.tag === UNKNOWN &&
-    !lexicon.spelled(head.morpheme.spelling).some(({ lemma }) => lemma === head.morpheme.spelling);
-  const found = isStrayKana ? undefined : matchOf(lexicon, head.morpheme);
-  const match = found && byClues(found, head, text);
+  const match = chooseHomophone(head, context);
   const entry = match?.entry;
 
   const token: AnalysedToken = {

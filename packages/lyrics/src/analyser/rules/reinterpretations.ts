@@ -1,0 +1,73 @@
+/**
+ * A morpheme that is really another with the same spelling. `around` matches its surroundings;
+ * the other patterns match descriptions: its own, the other's and its neighbours'.
+ */
+export interface Reinterpretation {
+  from: RegExp;
+  to: RegExp;
+  around?: RegExp;
+  previous?: RegExp;
+  next?: RegExp;
+}
+
+const PHRASE_END = '(?![ぁ-ぢつ-ゖ]|って)';
+
+export const REINTERPRETATIONS: Reinterpretation[] = [
+  // 引き出しへ: a bare stem before a case particle or だ is a noun.
+  {
+    from: / 動詞,自立.* 連用形/,
+    to: / 名詞,(一般|サ変|形容動詞)/,
+    next: /^([がのをへと]|から) 助詞,(格|連体)| 特殊・(ダ|デス)/,
+  },
+  {
+    from: /^\S{2,} 動詞,自立.* 連用形/,
+    to: / 名詞,(一般|サ変)/,
+    around: /_に(?![ 行来いゆきくこ出帰戻向走]|お?いで|$)/,
+  },
+  // 取り調べ段階
+  {
+    from: /^\S{4,} 動詞,自立.* 連用形/,
+    to: / 名詞,(一般|サ変)/,
+    next: /^\p{sc=Han}{2} 名詞,(一般|サ変|形容動詞)/u,
+    around: /(?<!を)_/,
+  },
+  // 眠り給え
+  {
+    from: /^\S*[ぁ-ゖ] 名詞,(一般|サ変)/,
+    to: / 動詞,自立.* 連用形/,
+    around: /_(給[えうへふいひ]|なさい|ながら|やす[いかく])/,
+  },
+  // 遠くまで
+  {
+    from: /^(遠く|近く|多く|とおく|ちかく) 形容詞/,
+    to: / 名詞/,
+    next: /^([のにへをでが]|から|まで) 助詞/,
+  },
+  // 強くなれる is from なる, not 慣れる.
+  {
+    from: / 一段 .* なれる /,
+    to: / 一段・可能/,
+    around: /(に|く|[そこ]う|と)(は|も|なんて|だって|でも)?_/,
+  },
+  // 届け, 叫べ: songs give orders far more often than they stop at a stem.
+  {
+    from: /^(届け|進め|続け|響け|輝け|叶え|動け|育て|とどけ|すすめ) (名詞|動詞.* 連用形)|^\S+ 動詞,自立.* 連用形 .* 가능$/,
+    to: / 動詞,自立 五段.* 命令ｅ/,
+    around: new RegExp(`(?<![のをお])_${PHRASE_END}|道を_${PHRASE_END}`),
+  },
+  { from: /^くれ 動詞.* 連用形/, to: / 命令ｅ くれる/, around: /[てで]_(?![ぁ-ゖ])/ },
+  // 前に進めない is "cannot go on"; only with an object does 進める move something.
+  {
+    from: / 一段 .* (進める|立てる|近づける|近付ける|休める|向ける) /,
+    to: / 一段・可能/,
+    around: /^[^を]*_(?!て)|[前上下]を_/,
+  },
+  // 恋しや, 悲しきや
+  { from: /^や 助/, to: / 助詞,終助詞/, previous: / (形容詞|助動詞) .*(基本形|体言接続)| 形容詞,/ },
+  // 夢さ, as against 優しさ
+  {
+    from: /^さ 名詞,接尾/,
+    to: / 助詞,終助詞/,
+    previous: / (名詞,(一般|代名詞|非自立|サ変|副詞可能)|助詞)/,
+  },
+];

@@ -1,0 +1,27 @@
+import { matchOf, perMorpheme } from '../matchOf';
+import { describe, type Piece } from '../morpheme';
+import { REINTERPRETATIONS } from '../rules/reinterpretations';
+import { surroundings, type Step } from './step';
+
+const rulesFor = perMorpheme((lexicon, morpheme) => {
+  const description = `${describe(morpheme)} ${matchOf(lexicon, morpheme)?.forms.join() ?? ''}`;
+  return REINTERPRETATIONS.filter(({ from }) => from.test(description));
+});
+
+const fits = (pattern?: RegExp, piece?: Piece) =>
+  !pattern || (!!piece && pattern.test(describe(piece.morpheme)));
+
+/** Corrects parts of speech that IPADIC, which sees only two morphemes at a time, gets wrong. */
+export const reinterpret: Step = (pieces, { text, lexicon }) =>
+  pieces.map((piece, index) => {
+    if (piece.rivals.length < 2) return piece;
+    for (const { to, around, previous, next } of rulesFor(lexicon, piece.morpheme)) {
+      if (around && !around.test(surroundings(text, piece.start, piece.end))) continue;
+      if (!fits(previous, pieces[index - 1]) || !fits(next, pieces[index + 1])) continue;
+      const rival = piece.rivals.find(
+        ({ morpheme }) => to.test(describe(morpheme)) && matchOf(lexicon, morpheme),
+      );
+      if (rival) return { ...piece, morpheme: rival.morpheme };
+    }
+    return piece;
+  });
