@@ -16,6 +16,7 @@ export * from './wire/accounts';
 export * from './wire/catalog';
 export * from './wire/feedback';
 export * from './wire/karaoke';
+export * from './wire/legal';
 export * from './wire/refusal';
 export * from './wire/sync';
 export * as field from './wire/fields';

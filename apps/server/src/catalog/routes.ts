@@ -6,7 +6,7 @@ import { searchSongs } from '../search/search';
 import type { Services } from '../services';
 import { findArtwork } from './artwork';
 import { createDetailCache } from './detailCache';
-import { songRevisions } from './songs';
+import { newestSongs, songRevisions } from './songs';
 
 const revisionCheck = field.exactly({ ids: array(field.id()).required().max(MAX_REVISION_CHECK) });
 
@@ -18,6 +18,7 @@ export function catalogRoutes({ db }: Services) {
       const query = field.parse(querySchema, c.req.query('q')?.trim());
       return c.json({ songs: await searchSongs(db, query) });
     })
+    .get('/v1/new-songs', async c => c.json({ songs: await newestSongs(db) }))
     .get('/v1/songs/:id', async c => {
       const { revision, json, gzipped } = await encodedDetail(c.req.param('id'));
       const headers = {

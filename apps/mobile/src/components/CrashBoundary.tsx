@@ -1,0 +1,36 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+import { useAppDispatch } from '../hooks/useStore';
+import { dropDownloads } from '../store/actions/learner';
+import { EmptyState } from './EmptyState';
+import { TextButton } from './TextButton';
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  const dispatch = useAppDispatch();
+
+  function downloadAgain() {
+    dispatch(dropDownloads());
+    resetErrorBoundary();
+  }
+
+  return (
+    <View className="flex-1 justify-center">
+      <View>
+        <EmptyState
+          isError
+          glyph={CircleAlert}
+          title="화면을 여는 중에 문제가 생겼어요"
+          hint="학습 기록은 그대로 남아 있어요."
+          action={{ label: '홈으로 돌아가기', look: 'filled', onPress: resetErrorBoundary }}
+        />
+        <TextButton label="계속 그러면, 기록을 새로 내려받기" onPress={downloadAgain} />
+      </View>
+    </View>
+  );
+}
+
+export const CrashBoundary = ({ children }: { children: ReactNode }) => (
+  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+);

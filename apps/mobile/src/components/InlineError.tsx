@@ -1,0 +1,9 @@
+import { Text } from './Text';
+
+export function InlineError({ message }: { message?: string }) {
+  return message ? (
+    <Text role="alert" variant="label" weight="medium" tone="danger">
+      {message}
+    </Text>
+  ) : null;
+}

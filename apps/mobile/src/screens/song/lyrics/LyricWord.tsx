@@ -1,0 +1,76 @@
+import type { Token } from '@hansojeol/study';
+import { Pressable, Text, View } from 'react-native';
+import type { LyricLook } from './useLyricLook';
+
+const LONG_PRESS_MS = 350;
+const MOST_SCALING = 1.6;
+
+interface Props {
+  token: Token;
+  before: string;
+  after: string;
+  look: LyricLook;
+  isMarked: boolean;
+  showsReading: boolean;
+  onTap(): void;
+  onLongPress(): void;
+}
+
+export const Plain = ({ text, style }: { text: string; style: Text['props']['style'] }) =>
+  text !== '' && (
+    <Text maxFontSizeMultiplier={MOST_SCALING} style={style}>
+      {text}
+    </Text>
+  );
+
+export function LyricWord({
+  token,
+  before,
+  after,
+  look,
+  isMarked,
+  showsReading,
+  onTap,
+  onLongPress,
+}: Props) {
+  const { styles, level } = look;
+  const isEmphasised = token.jlpt === level && !token.isParticle;
+  const around = [styles.base, level && styles.receded];
+  const label = [token.surface, isEmphasised && `${level} 단어`, isMarked && '복습에 담음'];
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label.filter(Boolean).join(', ')}
+      delayLongPress={LONG_PRESS_MS}
+      onPress={onTap}
+      onLongPress={onLongPress}
+      style={styles.word}
+    >
+      {({ pressed }) => {
+        const base = [
+          around,
+          isEmphasised && styles.emphasised,
+          pressed && styles.pressed,
+          isMarked && styles.marked,
+        ];
+        return (
+          <>
+            <Plain text={before} style={around} />
+            {token.furigana.map(({ ruby, rt }, index) =>
+              rt && showsReading ? (
+                <View key={index} style={styles.column}>
+                  <Plain text={rt} style={styles.reading} />
+                  <Plain text={ruby} style={base} />
+                </View>
+              ) : (
+                <Plain key={index} text={ruby} style={base} />
+              ),
+            )}
+            <Plain text={after} style={around} />
+          </>
+        );
+      }}
+    </Pressable>
+  );
+}
