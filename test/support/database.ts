@@ -16,3 +16,11 @@ export async function dumpTables(db) {
 }
 
 export const everythingStored = async db => Object.values(await dumpTables(db)).join('\n');
+
+/** A learner's review events, oldest first. */
+export async function reviewLog(db, userId) {
+  const { rows } = await db.execute(
+    sql`select event from study_events where user_id = ${userId} and event->>'type' = 'review' order by event->'at'`,
+  );
+  return rows.map(({ event }) => event);
+}

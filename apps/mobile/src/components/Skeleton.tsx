@@ -1,25 +1,28 @@
 import { radii } from '@hansojeol/design/tokens';
-import { useId } from 'react';
+import { Component } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import Shimmer from 'react-native-shimmer-placeholder';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { usePalette } from '../theme/ThemeProvider';
 
-function Sheen({ colors, style }: { colors: string[]; style: ViewProps['style'] }) {
-  const id = useId();
-  return (
-    <Svg style={style}>
-      <Defs>
-        <LinearGradient id={id}>
-          {colors.map((color, index) => (
-            <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
-          ))}
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
-    </Svg>
-  );
+// A class, because the shimmer's types accept nothing else for its gradient.
+class Sheen extends Component<{ colors: string[]; style: ViewProps['style'] }> {
+  override render() {
+    const { colors, style } = this.props;
+    return (
+      <Svg style={style}>
+        <Defs>
+          <LinearGradient id="sheen">
+            {colors.map((color, index) => (
+              <Stop key={index} offset={index / (colors.length - 1)} stopColor={color} />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#sheen)" />
+      </Svg>
+    );
+  }
 }
 
 function Bone({ width, height }: { width: number; height: number }) {

@@ -1,0 +1,23 @@
+import { KARAOKE_TIME_ZONE, localDateOf } from '@hansojeol/study';
+import { eq } from 'drizzle-orm';
+import { users } from '../../apps/server/src/accounts/tables';
+import { findOrCreateUser, identityOf } from '../../apps/server/src/accounts/users';
+import type { Services } from '../../apps/server/src/services';
+import { SAMPLE_LEARNER } from '../logins';
+import { SAMPLE_SONGS } from './catalogue';
+import { sampleHistory } from './learner';
+import { publishSample } from './publish';
+import { importSampleReleases } from './releases';
+
+/** Fills a database with the samples, once. The learner comes last, and marks it as done. */
+export async function seedSamples(services: Services, timeZone: string) {
+  const { db, now, desk } = services;
+  if (await db.$count(users, eq(users.email, SAMPLE_LEARNER))) return;
+
+  await importSampleReleases(db, desk.worker, localDateOf(now(), KARAOKE_TIME_ZONE));
+  const songs = [];
+  for (const sample of SAMPLE_SONGS) songs.push(await publishSample(db, desk.worker, sample));
+
+  const learner = await findOrCreateUser(db, identityOf({ email: SAMPLE_LEARNER }));
+  await sampleHistory(songs, localDateOf(now(), timeZone)).upload(services, learner.id);
+}
