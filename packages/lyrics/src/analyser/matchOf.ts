@@ -47,7 +47,8 @@ export function perMorpheme<Answer, Rest extends unknown[]>(
 /** The lexicon's answer for a morpheme. */
 export const matchOf = perMorpheme((lexicon, morpheme): Match | undefined => {
   const { spelling, base, baseReading, tag, conjugation } = morpheme;
-  const isDerived = conjugation === POTENTIAL_VERB;
+  const isDerived =
+    conjugation === POTENTIAL_VERB || (tag === '動詞,非自立' && /^[切き]れる$/.test(base));
   // なら and で are forms of だ with meanings of their own.
   const entry =
     morpheme.entry ??

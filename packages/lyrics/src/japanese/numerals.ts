@@ -65,6 +65,7 @@ function wholeInKanji(value: number): string {
 /** The standard spelling of a numeral: 23 → 二十三. */
 export function inKanji(numeral: string): string {
   const value = valueOf(numeral);
+  if (value === 0) return '零';
   // 二三 is "two or three".
   if (/^[一-鿿]+$/.test(numeral) && (numeral.length < 3 || /[十百千万]/.test(numeral)))
     return numeral;

@@ -148,12 +148,17 @@ const VAGUE_IN_KOREAN: Record<string, string> = {
   零: '0',
 };
 
+const inMyriads = new Intl.NumberFormat('ko', {
+  notation: 'compact',
+  maximumSignificantDigits: 15,
+});
+
 function inKorean(numeral: string): string {
   const value = valueOf(numeral);
   if (/^[一二三四五六七八九]{2}$/.test(numeral)) return [...numeral].map(valueOf).join('~');
   if (Number.isNaN(value))
     return `${[...numeral].map(part => VAGUE_IN_KOREAN[part] ?? valueOf(part)).join('')} `;
-  return value < 1e4 ? String(value) : value.toLocaleString('en');
+  return value && value % 1e4 === 0 ? `${inMyriads.format(value)} ` : String(value);
 }
 
 /**

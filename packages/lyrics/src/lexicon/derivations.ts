@@ -38,6 +38,8 @@ export const DERIVATIONS: Derivation[] = [
   { of: ['irregular-verb'], shape: /する$/, undo: dropping(1), from: ['godan'] },
   { of: ['irregular-verb'], shape: /ずる$/, undo: dropping(2, 'じる'), from: ['ichidan'] },
   { of: ['ichidan'], shape: /じる$/, undo: dropping(2, 'ずる'), from: ['irregular-verb'] },
+  // 思ふ
+  { of: ['godan'], shape: /ふ$/, undo: dropping(1, 'う'), from: ['godan'] },
   // 揺らめき, 震え
   { of: NOUNS, shape: /[いきぎしちにびみり]$/, undo: godanBefore(0), from: ['godan'], form: '명사형' },
   { of: NOUNS, shape: /.[えけげせぜてでねべめれきぎじちびみり]$/, undo: text => `${text}る`, from: ['ichidan'], form: '명사형' },
@@ -51,6 +53,7 @@ export const DERIVATIONS: Derivation[] = [
   { of: ['adverb'], shape: /...と$/, undo: dropping(1), from: ['adverb', 'na-adjective'] },
   { of: ['adverb'], shape: /..[^と]$/, undo: text => `${text}と`, from: ['adverb'] },
   { of: ['adverb'], shape: /..に$/, undo: dropping(1), from: ['na-adjective', 'adverb'], form: '부사형' },
+  { of: ['adverb'], shape: /..[もは]$/, undo: dropping(1), from: ['adverb'], form: '강조' },
   { of: ['adnominal'], shape: /..な$/, undo: dropping(1), from: ['na-adjective'], form: '수식' },
   // お空, 彼女ら, 僕たち
   { of: NOUNS, shape: /^[おご]../, undo: text => text.replace(/^[おご御]/, ''), from: NOUNS, form: '공손' },

@@ -1,6 +1,6 @@
 import { withVowel } from '../../japanese';
 import type { PartOfSpeech } from '../../lexicon';
-import type { Candidate } from '../morpheme';
+import { POTENTIAL_VERB, type Candidate } from '../morpheme';
 import type { Ipadic } from './ipadic';
 
 /** One form of a kind of word, which behaves like the same form of a word that IPADIC knows. */
@@ -12,6 +12,7 @@ export interface Inflection {
   /** How the form's own base ends: える for the potential 笑え(ない). */
   base: string;
   model: Candidate;
+  conjugation: string;
   form: string;
   extraCost: number;
 }
@@ -80,6 +81,7 @@ export function listInflections(ipadic: Ipadic): Inflection[] {
         ending,
         base: listed,
         model,
+        conjugation: model.morpheme.conjugation,
         form: model.morpheme.form,
         extraCost: 0,
       }));
@@ -99,6 +101,7 @@ export function listInflections(ipadic: Ipadic): Inflection[] {
         listed,
         ending: e + form.ending,
         base: `${e}る`,
+        conjugation: POTENTIAL_VERB,
         extraCost: POTENTIAL_COST,
       }));
   });
@@ -110,7 +113,15 @@ export function listInflections(ipadic: Ipadic): Inflection[] {
 
   const nidan = NIDAN.flatMap(([pos, listed, classical]) =>
     like(ICHIDAN_STEM, 'る', 'る').flatMap(plain => [
-      { ...plain, pos, listed, base: listed, ending: `${classical}る`, form: '体言接続' },
+      {
+        ...plain,
+        pos,
+        listed,
+        base: listed,
+        ending: `${classical}る`,
+        form: '体言接続',
+        extraCost: 1000,
+      },
       {
         ...plain,
         pos,

@@ -47,6 +47,8 @@ const OLD_KANA: Record<string, string> = {
   やう: 'よう',
   らう: 'ろう',
   ほひ: 'おい',
+  てをり: 'ており',
+  てをる: 'ておる',
 };
 const ANY_OLD_KANA = new RegExp(Object.keys(OLD_KANA).join('|'), 'g');
 

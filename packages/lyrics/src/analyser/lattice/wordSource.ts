@@ -55,7 +55,7 @@ export function asItStands(
 }
 
 function inflected(stem: string, word: PricedWord, inflection: Inflection): Candidate {
-  const { listed, ending, base, model, form, extraCost } = inflection;
+  const { listed, ending, base, model, conjugation, form, extraCost } = inflection;
   const sound = word.reading.slice(0, -listed.length);
   const morpheme = {
     ...model.morpheme,
@@ -63,6 +63,7 @@ function inflected(stem: string, word: PricedWord, inflection: Inflection): Cand
     reading: sound + ending,
     base: stem + base,
     baseReading: sound + base,
+    conjugation,
     form,
     entry: base === listed ? word.entry : undefined,
   };

@@ -7,6 +7,8 @@ const BESHI = 'べし 助動詞';
 const TE = 'て 助詞,接続助詞';
 const DE = 'で 助詞,接続助詞';
 const NO = 'ん 名詞,非自立';
+const KONO = 'この 連体詞';
+const STEM = '眠り 動詞';
 const SA = 'さ 名詞,接尾';
 const BEFORE_NAI = 'れ 動詞,接尾 一段 未然形';
 
@@ -24,13 +26,15 @@ const afterTe = (rest: string, name: string, precedes: string, cost: number): Ro
  * one everyday morpheme attaches to, and is followed by whatever follows another.
  */
 export const EXTRA_ENDINGS: Row[] = [
-  ['し', '과거(문어)', MASU, TA, 8000], // 過ぎし日
+  ['し', '과거(문어)', MASU, KONO, 7000], // 過ぎし日
+  ['し', '과거(문어)', MASU, TA, 12000], // 見しは
   ['にし', '과거(문어)', MASU, TA, 11000], // 散りにし花
   ['ぬ', '완료(문어)', MASU, MASU, 10000], // 花散りぬ
   ['ぬる', '완료(문어)', MASU, TA, 9500],
   ['けり', '과거·영탄(문어)', MASU, MASU, 8000],
   ['にけり', '과거·영탄(문어)', MASU, MASU, 6000],
   ['たる', '완료(문어)', MASU, TA, 8500], // 荒れたる庭
+  ['かり', '', SA, STEM, 10000], // 嬉しかりし
   ['たまえ', '명령(문어)', MASU, MASU, 5000],
   ['む', LITERARY_INTENT, NU, TA, 9500], // 行かむ
   ['ばや', LITERARY_INTENT, NU, MASU, 9500],
@@ -41,9 +45,13 @@ export const EXTRA_ENDINGS: Row[] = [
   ['なくちゃ', '의무·부정 조건', NAI, NAI, 5000],
   ['なきゃ', '의무·부정 조건', NAI, NAI, 5000],
   ['やし', '강조', MASU, BEFORE_NAI, 5000], // 眠れやしない
+  ['てって', '~해 가 줘', TE, TE, 7500], // 連れてって
   ...afterTe('ん', '진행·상태', NO, 5500), // してんだ
   ...afterTe('ん', '진행·상태', TA, 8000), // してんの
   ...afterTe('らん', '계속 ~할 수 있다', BEFORE_NAI, 6000), // やってらんない
+  ['といで', '~하고 오렴', TE, MASU, 6000],
+  ...afterTe('おいで', '~하고 오렴', MASU, 5000),
+  ...afterTe('ごらん', '~해 보렴', MASU, 3000),
   ...afterTe('こう', '~해 가자', MASU, 7500), // 歩いてこう
   ...afterTe('け', '~해 가라', MASU, 7500), // 飛んでけ
 ];

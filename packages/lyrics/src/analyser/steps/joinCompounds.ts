@@ -39,7 +39,11 @@ function isMeant(
   const [first] = parts;
   const hasGrammar = parts.some(part => is(part, GRAMMAR));
   if (isGrammar(entry.pos)) {
-    if (is(first, /接続助詞|接尾/) || first?.morpheme.conjugation === '特殊・タ') return false;
+    if (
+      is(first, /接続助詞|接尾/) ||
+      (is(first, /^助動詞/) && !/^(で|じゃ)$/.test(first?.morpheme.spelling ?? ''))
+    )
+      return false;
     return (
       spelling.length > 4 || parts.every(part => is(part, GRAMMAR) || part.morpheme.base === 'ない')
     );

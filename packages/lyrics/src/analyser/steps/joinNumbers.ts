@@ -1,3 +1,4 @@
+import { hasKanji } from '../../japanese';
 import { countedEntry, isCounter } from '../../lexicon';
 import { GAP, is, spanning, spellingOf, uninflected, type Piece } from '../morpheme';
 import { COUNTS_BY_CONTEXT } from '../rules/counts';
@@ -44,7 +45,9 @@ export const joinNumbers = joining((pieces, index, { text, lexicon }) => {
     const clue = COUNTS_BY_CONTEXT.get(numeral + next.morpheme.spelling);
     if (clue && !clue.test(surroundings(text, next.start - numeral.length, next.end)))
       return undefined;
-    return counted([...digits, next], numeral, next.morpheme);
+    const count = counted([...digits, next], numeral, next.morpheme);
+    // The ビート of 8ビート keeps its sound, and means more as a word of its own.
+    if (count.morpheme.entry?.meaningKo || hasKanji(next.morpheme.spelling)) return count;
   }
   if (/^[\d,.]+$/.test(numeral)) return spanning(digits, uninflected(numeral, numeral, GAP));
   return digits.length > 1 ? counted(digits, numeral) : undefined;

@@ -1,5 +1,6 @@
+import type { Lexicon } from '../../lexicon';
 import { matchOf, perMorpheme } from '../matchOf';
-import { describe, type Piece } from '../morpheme';
+import { describe, type Morpheme, type Piece } from '../morpheme';
 import { REINTERPRETATIONS } from '../rules/reinterpretations';
 import { surroundings, type Step } from './step';
 
@@ -11,6 +12,12 @@ const rulesFor = perMorpheme((lexicon, morpheme) => {
 const fits = (pattern?: RegExp, piece?: Piece) =>
   !pattern || (!!piece && pattern.test(describe(piece.morpheme)));
 
+/** A noun that only derives from a verb's stem is no better than that stem. */
+function isListed(morpheme: Morpheme, lexicon: Lexicon): boolean {
+  const match = matchOf(lexicon, morpheme);
+  return !!match && (!!morpheme.form || !match.forms.length);
+}
+
 /** Corrects parts of speech that IPADIC, which sees only two morphemes at a time, gets wrong. */
 export const reinterpret: Step = (pieces, { text, lexicon }) =>
   pieces.map((piece, index) => {
@@ -18,9 +25,11 @@ export const reinterpret: Step = (pieces, { text, lexicon }) =>
     for (const { to, around, previous, next } of rulesFor(lexicon, piece.morpheme)) {
       if (around && !around.test(surroundings(text, piece.start, piece.end))) continue;
       if (!fits(previous, pieces[index - 1]) || !fits(next, pieces[index + 1])) continue;
-      const rival = piece.rivals.find(
-        ({ morpheme }) => to.test(describe(morpheme)) && matchOf(lexicon, morpheme),
+      const fitting = piece.rivals.filter(
+        ({ morpheme }) => to.test(describe(morpheme)) && isListed(morpheme, lexicon),
       );
+      const rival =
+        fitting.find(({ morpheme }) => morpheme.form === piece.morpheme.form) ?? fitting[0];
       if (rival) return { ...piece, morpheme: rival.morpheme };
     }
     return piece;
