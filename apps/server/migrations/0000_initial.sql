@@ -74,6 +74,61 @@ CREATE TABLE "songs" (
 	CONSTRAINT "songs_artistId_titleKey_unique" UNIQUE("artist_id","title_key")
 );
 --> statement-breakpoint
+CREATE TABLE "desk_sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "editors" (
+	"email" text PRIMARY KEY NOT NULL,
+	"granted_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drafts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"song_id" uuid,
+	"base_version" integer,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"details" json NOT NULL,
+	"lines" json NOT NULL,
+	"replaced_lines" json,
+	"looked_up_at" timestamp with time zone DEFAULT now() NOT NULL,
+	"updated_by" text NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "drafts_songId_unique" UNIQUE("song_id")
+);
+--> statement-breakpoint
+CREATE TABLE "dictionaries" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "dictionaries_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"revision" text NOT NULL,
+	"attribution" text NOT NULL,
+	"words" integer NOT NULL,
+	CONSTRAINT "dictionaries_title_unique" UNIQUE("title")
+);
+--> statement-breakpoint
+CREATE TABLE "dictionary_words" (
+	"dictionary_id" integer NOT NULL,
+	"term" text NOT NULL,
+	"reading" text NOT NULL,
+	"meaning_ko" text,
+	"jlpt" text
+);
+--> statement-breakpoint
+CREATE TABLE "own_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"lemma" text NOT NULL,
+	"reading" text NOT NULL,
+	"role" text NOT NULL,
+	"variants" text[] NOT NULL,
+	"pos" text NOT NULL,
+	"jlpt" text NOT NULL,
+	"meaning_ko" text NOT NULL,
+	"updated_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "own_entries_lemma_reading_role_unique" UNIQUE("lemma","reading","role")
+);
+--> statement-breakpoint
 CREATE TABLE "song_requests" (
 	"user_id" uuid NOT NULL,
 	"song_id" uuid NOT NULL,
@@ -137,6 +192,9 @@ ALTER TABLE "card_shares" ADD CONSTRAINT "card_shares_user_id_users_id_fk" FOREI
 ALTER TABLE "lyric_versions" ADD CONSTRAINT "lyric_versions_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "songs" ADD CONSTRAINT "songs_artist_id_artists_id_fk" FOREIGN KEY ("artist_id") REFERENCES "public"."artists"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "songs" ADD CONSTRAINT "songs_artwork_id_artworks_id_fk" FOREIGN KEY ("artwork_id") REFERENCES "public"."artworks"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "desk_sessions" ADD CONSTRAINT "desk_sessions_email_editors_email_fk" FOREIGN KEY ("email") REFERENCES "public"."editors"("email") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drafts" ADD CONSTRAINT "drafts_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dictionary_words" ADD CONSTRAINT "dictionary_words_dictionary_id_dictionaries_id_fk" FOREIGN KEY ("dictionary_id") REFERENCES "public"."dictionaries"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "song_requests" ADD CONSTRAINT "song_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "song_requests" ADD CONSTRAINT "song_requests_song_id_songs_id_fk" FOREIGN KEY ("song_id") REFERENCES "public"."songs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "word_reports" ADD CONSTRAINT "word_reports_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -147,6 +205,7 @@ ALTER TABLE "study_events" ADD CONSTRAINT "study_events_user_id_users_id_fk" FOR
 ALTER TABLE "study_rows" ADD CONSTRAINT "study_rows_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "songs_title_heads_index" ON "songs" USING gin ("title_heads") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "dictionary_words_term_index" ON "dictionary_words" USING btree ("term");--> statement-breakpoint
 CREATE INDEX "song_requests_song_id_index" ON "song_requests" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "word_reports_song_id_index" ON "word_reports" USING btree ("song_id");--> statement-breakpoint
 CREATE INDEX "karaoke_releases_song_id_index" ON "karaoke_releases" USING btree ("song_id");--> statement-breakpoint

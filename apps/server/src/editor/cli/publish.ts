@@ -1,12 +1,15 @@
+import type { AnalysedLine } from '@hansojeol/lyrics/analyser';
 import { applyCorrections, correctionsSchema, forLearners } from '@hansojeol/lyrics/corrections';
-import { decodeText, readLyrics } from '@hansojeol/lyrics/files';
+import { decodeText, MAX_LYRIC_FILE_BYTES, readLyrics } from '@hansojeol/lyrics/files';
 import { field, Refusal, type Genre } from '@hansojeol/study';
-import { saveArtwork } from '../../catalog/artwork';
+import { zipWith } from 'es-toolkit';
+import { MAX_ARTWORK_BYTES, saveArtwork } from '../../catalog/artwork';
 import { publishSong } from '../../catalog/publish';
 import { videoIdOf } from '../../catalog/songRecord';
 import { withDatabase } from '../../database/connect';
 import { readDatabaseUrl } from '../../settings';
 import { inlineAnalysis } from '../analysis';
+import { allOwnEntries, entryFor, saveOwnEntry } from '../lexicon/entries';
 import { readInput } from './readInput';
 
 export interface PublishOptions {
@@ -17,7 +20,11 @@ export interface PublishOptions {
   genre?: Genre;
   video?: string;
   artwork?: string;
+  trackId?: string;
+  rights?: string;
   corrections?: string;
+  /** Whether the answers for missing words join the editors' own lexicon. */
+  lexicon: boolean;
 }
 
 async function readCorrections(path: string) {
@@ -30,10 +37,20 @@ async function readCorrections(path: string) {
   }
 }
 
+/** The corrected words that stand where the analyser had no meaning. */
+const answersIn = (analysed: AnalysedLine[], corrected: AnalysedLine[]) =>
+  zipWith(analysed, corrected, (before, after) =>
+    after.tokens.filter(({ charStart, charEnd }) =>
+      before.tokens.some(
+        gap => !gap.meaningKo && gap.charStart >= charStart && gap.charEnd <= charEnd,
+      ),
+    ),
+  ).flat();
+
 export async function publish(file: string, options: PublishOptions) {
-  const source = readLyrics(await readInput(file));
+  const source = readLyrics(await readInput(file, MAX_LYRIC_FILE_BYTES));
   const corrections = options.corrections ? await readCorrections(options.corrections) : [];
-  const artwork = options.artwork ? await readInput(options.artwork) : undefined;
+  const artwork = options.artwork ? await readInput(options.artwork, MAX_ARTWORK_BYTES) : undefined;
   const record = {
     title: options.title,
     artist: options.artist,
@@ -41,12 +58,18 @@ export async function publish(file: string, options: PublishOptions) {
     artistAliases: options.artistAlias,
     genre: options.genre,
     videoId: options.video && videoIdOf(options.video),
+    externalTrackId: options.trackId,
+    rightsNote: options.rights,
   };
 
   const published = await withDatabase(readDatabaseUrl(), async db => {
     const analysis = inlineAnalysis();
-    const lines = applyCorrections(await analysis.analyse(source), corrections).map(forLearners);
+    const analysed = await analysis.analyse(source, { entries: await allOwnEntries(db) });
+    const corrected = applyCorrections(analysed, corrections);
+    const answers = options.lexicon ? answersIn(analysed, corrected) : [];
+    const lines = corrected.map(forLearners);
     return db.transaction(async tx => {
+      for (const word of answers) await saveOwnEntry(tx, entryFor(word));
       const artworkId = artwork && (await saveArtwork(tx, artwork));
       return publishSong(tx, analysis, { record: { ...record, artworkId }, lines });
     });

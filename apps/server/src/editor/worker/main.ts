@@ -1,4 +1,3 @@
-import { constants, setPriority } from 'node:os';
 import { Refusal, type RefusalBody } from '@hansojeol/study';
 import { tasks, type Tasks } from './tasks';
 
@@ -9,9 +8,6 @@ export interface Order {
 
 /** An error's class does not cross between processes, so a refusal travels as data. */
 export type Outcome<Result> = { result: Result } | RefusalBody;
-
-// Where cores are few, learners' requests go first.
-setPriority(constants.priority.PRIORITY_LOW);
 
 export default async function perform({ name, input }: Order): Promise<Outcome<unknown>> {
   try {
