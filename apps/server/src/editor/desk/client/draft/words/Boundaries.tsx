@@ -1,0 +1,56 @@
+import { BRACKETED_KANA } from '@hansojeol/lyrics/japanese';
+import { useState } from 'react';
+import type { DraftToken } from '../../../../drafts/wire';
+import { Button } from '../../kit/Button';
+
+/** Between characters, where kana in brackets count as one. */
+const cutsIn = (text: string) =>
+  [...text.matchAll(new RegExp(`${BRACKETED_KANA.source}|\\P{M}`, 'gu'))]
+    .map(({ index }) => index)
+    .slice(1);
+
+interface Props {
+  token: DraftToken;
+  next?: DraftToken;
+  onEdit(edit: { type: 'split'; offset: number } | { type: 'merge' | 'reset' }): void;
+}
+
+/** Changes where a word begins and ends. */
+export function Boundaries({ token: { written }, next, onEdit }: Props) {
+  const [isSplitting, setSplitting] = useState(false);
+  const cuts = cutsIn(written);
+
+  return (
+    <div className="button-row">
+      <Button
+        small
+        disabled={cuts.length === 0}
+        aria-expanded={isSplitting}
+        onClick={() => setSplitting(!isSplitting)}
+      >
+        나누기
+      </Button>
+      <Button small disabled={!next} onClick={() => onEdit({ type: 'merge' })}>
+        뒷말과 합치기
+      </Button>
+      <Button small onClick={() => onEdit({ type: 'reset' })}>
+        이 줄 다시 분석
+      </Button>
+      {isSplitting && (
+        <div className="inline wrap" role="group" aria-label="나눌 자리">
+          {cuts.map(offset => (
+            <Button
+              key={offset}
+              small
+              lang="ja"
+              autoFocus={offset === cuts[0]}
+              onClick={() => onEdit({ type: 'split', offset })}
+            >
+              {written.slice(0, offset)} / {written.slice(offset)}
+            </Button>
+          ))}
+        </div>
+      )}
+    </div>
+  );
+}

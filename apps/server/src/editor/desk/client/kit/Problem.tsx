@@ -1,0 +1,6 @@
+export const Problem = ({ error }: { error?: { message: string } | null }) =>
+  error && (
+    <p className="problem" role="alert">
+      {error.message}
+    </p>
+  );

@@ -1,0 +1,4 @@
+/** A ref for whichever item is selected. */
+export function keepInView(element: HTMLElement | null) {
+  element?.scrollIntoView({ block: 'nearest' });
+}

@@ -1,0 +1,8 @@
+@import './base.css';
+@import './buttons.css';
+@import './fields.css';
+@import './states.css';
+@import './pages.css';
+@import './workspace.css';
+@import './words.css';
+@import './timing.css';
