@@ -19,4 +19,7 @@ export * from './wire/karaoke';
 export * from './wire/legal';
 export * from './wire/refusal';
 export * from './wire/sync';
-export * as field from './wire/fields';
+
+// React Native's Babel preset cannot compile `export * as`.
+import * as field from './wire/fields';
+export { field };
