@@ -1,5 +1,5 @@
 import type { faces } from '../../tokens';
-import charsByWidth from './glyphWidths.json';
+import charsByWidth from './glyphWidths.json' with { type: 'json' };
 
 export type Script = keyof typeof faces;
 
