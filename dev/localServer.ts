@@ -6,6 +6,8 @@ import type { Services } from '../apps/server/src/services';
 import { deskFromSource } from './desk';
 import { openInbox, type Message } from './inbox';
 
+const SENDER = 'hello@hansojeol.test';
+
 interface Options extends Partial<Services> {
   db: Services['db'];
   port?: number;
@@ -20,7 +22,7 @@ export async function startLocalServer({ port = 0, onMessage = () => {}, ...give
   const server = await listen({ fetch: (...call) => app.fetch(...call) }, '127.0.0.1', port);
   const url = `http://127.0.0.1:${server.port}`;
   const services: Services = {
-    mailer: smtpMailer(inbox.url, '한소절 <hello@hansojeol.test>'),
+    mailer: smtpMailer(inbox.url, `한소절 <${SENDER}>`),
     sms: { send: async message => onMessage(message) },
     desk: deskFromSource(),
     log: pino({ level: 'error' }),
@@ -28,6 +30,7 @@ export async function startLocalServer({ port = 0, onMessage = () => {}, ...give
     publicUrl: url,
     authSecret: 'a secret that only ever guards local data',
     trustedProxies: 0,
+    operator: { email: SENDER },
     ...given,
   };
   const app: ReturnType<typeof createApp> = createApp(services);

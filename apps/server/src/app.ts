@@ -8,18 +8,18 @@ import { deskRoutes } from './editor/desk/routes';
 import { feedbackRoutes } from './feedback/routes';
 import { answerError } from './http/errors';
 import { logRequests } from './http/requestLog';
+import { securityHeaders } from './http/securityHeaders';
 import { karaokeRoutes } from './karaoke/routes';
 import { pageRoutes } from './pages/routes';
 import type { Services } from './services';
 import { studyRoutes } from './study/routes';
 
-export const createApp = (services: Services) =>
+/** The desk's long imports may be given a database pool of their own. */
+export const createApp = (services: Services, deskServices = services) =>
   new Hono()
-    .use(logRequests(services.log))
+    .use(logRequests(services.log), securityHeaders(services.publicUrl))
     .get('/health', async c => {
-      await services.db.execute(sql`select 1`).catch(cause => {
-        throw new Refusal('unavailable', '데이터베이스가 응답하지 않아요.', { cause });
-      });
+      await services.db.execute(sql`select 1`);
       return c.json({ status: 'ok' });
     })
     .route('/', accountRoutes(services))
@@ -28,7 +28,7 @@ export const createApp = (services: Services) =>
     .route('/', karaokeRoutes(services))
     .route('/', cardRoutes(services))
     .route('/', feedbackRoutes(services))
-    .route('/', deskRoutes(services))
+    .route('/', deskRoutes(deskServices))
     .route('/', pageRoutes(services))
     .notFound(() => {
       throw new Refusal('not_found', '없는 주소예요.');

@@ -6,8 +6,11 @@ export async function runCommand(program: () => Promise<unknown>) {
   try {
     await program();
   } catch (error) {
-    if (!(error instanceof Refusal || error instanceof SettingsError)) throw error;
-    console.error(error.message);
+    // Imported late, so that commands without a database do not wait for its driver to load.
+    const { databaseUnavailable, isOutage } = await import('./database/failures');
+    const failure = isOutage(error) ? databaseUnavailable(error) : error;
+    if (!(failure instanceof Refusal || failure instanceof SettingsError)) throw error;
+    console.error(failure.message);
     process.exit(1);
   }
 }

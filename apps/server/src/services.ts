@@ -4,6 +4,7 @@ import type { Mailer } from './accounts/mail';
 import type { SmsSender } from './accounts/sms';
 import type { Database } from './database/connect';
 import type { Desk } from './editor/desk/desk';
+import type { Operator } from './pages/operator';
 
 /** Everything outside the process that the server uses. An entry point builds and hands it in. */
 export interface Services {
@@ -20,4 +21,5 @@ export interface Services {
   authSecret: string;
   /** How many proxies of ours stand between a client and this process. */
   trustedProxies: number;
+  operator: Operator;
 }

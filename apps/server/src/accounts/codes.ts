@@ -18,18 +18,29 @@ const SENDS_A_DAY: RateLimit = { name: 'sends-a-day', times: 20, perMinutes: 24 
 export const recipientHashOf = (authSecret: string, { method, subject }: Identity) =>
   keyedHash(authSecret, `${method}:${subject}`);
 
-function deliver({ mailer, sms }: Services, { method, subject: to }: Identity, code: string) {
-  if (method === 'phone') return sms?.send({ to, text: `[한소절] 인증 코드는 ${code}예요.` });
+/** The message says what its code was asked for. Either kind proves the same thing. */
+const CODE_NAMES = { signIn: '인증 코드', deletion: '계정 삭제 인증 코드' };
+type Purpose = keyof typeof CODE_NAMES;
+
+function deliver({ mailer, sms }: Services, identity: Identity, code: string, purpose: Purpose) {
+  const { method, subject: to } = identity;
+  const name = CODE_NAMES[purpose];
+  if (method === 'phone') return sms?.send({ to, text: `[한소절] ${name}: ${code}` });
   const text = [
-    `한소절 인증 코드: ${code}`,
+    `한소절 ${name}: ${code}`,
     `${CODE_LIFETIME_MINUTES}분 안에 입력해 주세요.`,
     '요청한 적이 없다면 이 메일은 무시해도 괜찮아요.',
   ].join('\n\n');
-  return mailer.send({ to, subject: '한소절 인증 코드를 보내드려요', text });
+  return mailer.send({ to, subject: `한소절 ${name}를 보내드려요`, text });
 }
 
 /** Never reads the users, so neither its answer nor its timing tells who has an account. */
-export async function sendCode(services: Services, identity: Identity, client: string) {
+export async function sendCode(
+  services: Services,
+  identity: Identity,
+  client: string,
+  purpose: Purpose = 'signIn',
+) {
   const { db, authSecret, now } = services;
   if (identity.method === 'phone' && !services.sms) {
     throw new Refusal('invalid', '휴대폰 번호로는 로그인할 수 없어요.');
@@ -43,9 +54,9 @@ export async function sendCode(services: Services, identity: Identity, client: s
 
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   try {
-    await deliver(services, identity, code);
+    await deliver(services, identity, code, purpose);
   } catch (cause) {
-    await Promise.all(spent.map(({ refund }) => refund()));
+    await Promise.allSettled(spent.map(({ refund }) => refund()));
     const message = '인증 코드를 보내지 못했어요. 잠시 뒤에 다시 시도해 주세요.';
     throw new Refusal('unavailable', message, { cause });
   }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal, type Session } from '@hansojeol/study';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, or } from 'drizzle-orm';
 import { plainHash } from '../hashes';
 import type { Services } from '../services';
 import { sessions, users } from './tables';
@@ -8,8 +8,13 @@ import { findOrCreateUser, presentUser, type Identity, type UserRow } from './us
 
 type Needs = Pick<Services, 'db' | 'now'>;
 
+export const SESSION_DAYS = 90;
+/** For this long after its last use, a phone can still learn that its account was deleted. */
+export const DELETION_NOTICE_YEARS = 2;
+
 const DAY_MS = 86_400_000;
-const LIFETIME_MS = 90 * DAY_MS;
+const LIFETIME_MS = SESSION_DAYS * DAY_MS;
+const NOTICE_MS = DELETION_NOTICE_YEARS * 365 * DAY_MS;
 
 export const accountDeleted = () => new Refusal('account_deleted', '삭제된 계정이에요.');
 
@@ -46,3 +51,10 @@ export async function resumeSession({ db, now }: Needs, token: string): Promise<
 export async function closeSession({ db }: Needs, token: string) {
   await db.delete(sessions).where(hasToken(token));
 }
+
+/** Matches the sessions that have nothing left to tell a phone. */
+export const isSpent = (now: number) =>
+  or(
+    and(isNotNull(sessions.userId), lt(sessions.expiresAt, new Date(now))),
+    lt(sessions.expiresAt, new Date(now + LIFETIME_MS - NOTICE_MS)),
+  );

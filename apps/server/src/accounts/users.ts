@@ -5,6 +5,7 @@ import {
   type SignInMethod,
   type User,
 } from '@hansojeol/study';
+import { and, eq } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
 import { only } from '../database/only';
 import { users } from './tables';
@@ -24,6 +25,14 @@ export function identityOf(recipient: Recipient): Identity {
   }
   const email = canonicalEmail(recipient.email);
   return { method: 'email', subject: email, email };
+}
+
+export async function findUser(db: Queries, { method, subject }: Identity) {
+  const [user] = await db
+    .select()
+    .from(users)
+    .where(and(eq(users.method, method), eq(users.subject, subject)));
+  return user;
 }
 
 export const findOrCreateUser = (db: Queries, identity: Identity): Promise<UserRow> =>

@@ -1,8 +1,10 @@
 import { Refusal, type RefusalBody, type RefusalCode } from '@hansojeol/study';
-import type { ErrorHandler } from 'hono';
+import type { Context, ErrorHandler } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
+import { databaseUnavailable, isOutage } from '../database/failures';
+import { RateLimited } from '../limits/rateLimit';
 
 const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
   invalid: 400,
@@ -20,6 +22,7 @@ const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
 
 function refusalFor(error: Error): Refusal {
   if (error instanceof Refusal) return error;
+  if (isOutage(error)) return databaseUnavailable(error);
   if (error instanceof HTTPException && error.status === 403) {
     return new Refusal('forbidden', '허용되지 않은 요청이에요.');
   }
@@ -29,12 +32,23 @@ function refusalFor(error: Error): Refusal {
   return new Refusal('internal', '서버에 문제가 생겼어요. 잠시 뒤에 다시 시도해 주세요.');
 }
 
+/** Logs a failed request and sets its answer's status and headers. The body is the caller's. */
+export function refuse(c: Context, error: Error, log: Logger): Refusal {
+  const refusal = refusalFor(error);
+  const status = STATUS[refusal.code];
+  if (status >= 500) log.error({ err: error }, 'request failed');
+  else if (refusal.cause) log.warn({ err: error }, 'request refused');
+
+  c.status(status);
+  c.header('Cache-Control', 'no-store');
+  if (refusal instanceof RateLimited) c.header('Retry-After', String(refusal.waitSeconds));
+  if (refusal.code === 'unavailable') c.header('Retry-After', '5');
+  return refusal;
+}
+
 export const answerError =
   (log: Logger): ErrorHandler =>
   (error, c) => {
-    const { code, message } = refusalFor(error);
-    if (STATUS[code] >= 500) log.error({ err: error }, 'request failed');
-    else if (error instanceof Refusal && error.cause) log.warn({ err: error }, 'request refused');
-    c.header('Cache-Control', 'no-store');
-    return c.json({ error: { code, message } } satisfies RefusalBody, STATUS[code]);
+    const { code, message } = refuse(c, error, log);
+    return c.json({ error: { code, message } } satisfies RefusalBody);
   };
