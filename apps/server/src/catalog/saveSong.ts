@@ -4,10 +4,11 @@ import { isEqual } from 'es-toolkit';
 import { isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import { only } from '../database/only';
+import { artistKeyOf } from '../karaoke/matching/credits';
 import { titleHeadsOf } from '../karaoke/matching/titles';
 import { dropIdleArtists, mergeSongs } from '../karaoke/mergeSongs';
 import { findTwin, gatherImported } from '../karaoke/twins';
-import { looseKey, nameKey } from './nameKey';
+import { nameKey } from './nameKey';
 import { songRecordSchema, type SongRecord } from './songRecord';
 import { noSuchSong } from './songs';
 import { artists, songs } from './tables';
@@ -24,7 +25,7 @@ export const lockCatalogue = (tx: Queries) =>
 const tidy = (name: string) => name.normalize('NFC').trim();
 
 async function saveArtist(tx: Queries, name: string, aliases?: string[]) {
-  const spelling = { name: tidy(name), nameKey: nameKey(name), looseKey: looseKey(name) };
+  const spelling = { name: tidy(name), nameKey: nameKey(name), matchKey: artistKeyOf(name) };
   const [former] = await tx.select().from(artists).where(eq(artists.nameKey, spelling.nameKey));
   if (!former)
     return tx

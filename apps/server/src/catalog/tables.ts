@@ -17,8 +17,8 @@ export const artists = pgTable('artists', {
   name: text().notNull(),
   /** See `nameKey`. */
   nameKey: text().notNull().unique(),
-  /** See `looseKey`. */
-  looseKey: text().notNull().default(''),
+  /** See `artistKeyOf`. */
+  matchKey: text().notNull().default(''),
   /** Known only from karaoke lists. */
   isImported: boolean().notNull().default(false),
   aliases: text().array().notNull().default([]),

@@ -1,25 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import { desc, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
-import { looseKey, nameKey } from '../catalog/nameKey';
+import { nameKey } from '../catalog/nameKey';
 import { artists } from '../catalog/tables';
 import type { Queries } from '../database/connect';
-import { BATCH_ROWS } from '../database/bulk';
-import { leadArtistOf } from './matching/credits';
+import { BATCH_ROWS, bulkInsert } from '../database/bulk';
+import { artistKeyOf, leadArtistOf } from './matching/credits';
 
-export const artistKeyOf = (listed: string) => looseKey(leadArtistOf(listed));
-
-/** Artist ids by the key of each name and alias. A name wins over another artist's alias. */
-async function artistIds(db: Queries): Promise<Map<string, string>> {
-  const all = await db.select().from(artists);
+/** Artist ids by the key of each name and alias. A name wins over an alias, and A over A feat. B. */
+export async function artistIds(db: Queries): Promise<Map<string, string>> {
+  const all = await db
+    .select()
+    .from(artists)
+    .orderBy(desc(sql`length(${artists.nameKey})`));
   return new Map([
-    ...all.flatMap(({ id, aliases }) => aliases.map(alias => [looseKey(alias), id] as const)),
-    ...all.map(artist => [artist.looseKey, artist.id] as const),
+    ...all.flatMap(({ id, aliases }) => aliases.map(alias => [artistKeyOf(alias), id] as const)),
+    ...all.map(artist => [artist.matchKey, artist.id] as const),
   ]);
-}
-
-export async function artistFinder(db: Queries) {
-  const ids = await artistIds(db);
-  return (listed: string) => ids.get(artistKeyOf(listed));
 }
 
 /** Gives each row the id of its lead artist, and creates those that the catalogue lacks. */
@@ -28,7 +25,13 @@ export async function withArtistIds<Row extends { artist: string }>(tx: Queries,
   const created: (typeof artists.$inferInsert)[] = [];
   function create(listed: string) {
     const [id, name] = [randomUUID(), leadArtistOf(listed)];
-    created.push({ id, name, nameKey: nameKey(name), looseKey: looseKey(name), isImported: true });
+    created.push({
+      id,
+      name,
+      nameKey: nameKey(name),
+      matchKey: artistKeyOf(name),
+      isImported: true,
+    });
     ids.set(artistKeyOf(listed), id);
     return id;
   }
@@ -36,6 +39,6 @@ export async function withArtistIds<Row extends { artist: string }>(tx: Queries,
     ...row,
     artistId: ids.get(artistKeyOf(row.artist)) ?? create(row.artist),
   }));
-  for (const batch of chunk(created, BATCH_ROWS)) await tx.insert(artists).values(batch);
+  for (const batch of chunk(created, BATCH_ROWS)) await tx.execute(bulkInsert(artists, batch));
   return credited;
 }

@@ -4,7 +4,7 @@ import { chunk, partition, pick, uniq } from 'es-toolkit';
 import { lockCatalogue, raiseRevisions } from '../catalog/saveSong';
 import { noSuchSong } from '../catalog/songs';
 import { artists, songs } from '../catalog/tables';
-import { BATCH_ROWS, isAnyOf } from '../database/bulk';
+import { BATCH_ROWS, bulkInsert, isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import type { Analysis } from '../editor/analysis';
 import type { OnProgress } from '../editor/cli/progress';
@@ -77,8 +77,11 @@ async function replaceReleases(tx: Queries, chain: Chain, rows: LinkedRow[]) {
     .delete(karaokeReleases)
     .where(and(eq(karaokeReleases.chain, chain), isAnyOf(karaokeReleases.chainSongNo, numbers)))
     .returning();
-  const releases = rows.map(row => pick(row, ['chainSongNo', 'songId', ...RELEASE_FACTS]));
-  await tx.insert(karaokeReleases).values(releases.map(release => ({ ...release, chain })));
+  const releases = rows.map(row => ({
+    chain,
+    ...pick(row, ['chainSongNo', 'songId', ...RELEASE_FACTS]),
+  }));
+  await tx.execute(bulkInsert(karaokeReleases, releases));
   return replaced.map(old => [old.songId, songIds.get(old.chainSongNo) ?? old.songId] as const);
 }
 

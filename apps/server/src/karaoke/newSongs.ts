@@ -1,7 +1,8 @@
-import { chunk, groupBy, uniqBy } from 'es-toolkit';
+import { sql } from 'drizzle-orm';
+import { chunk, groupBy, omit, uniqBy } from 'es-toolkit';
 import { nameKey } from '../catalog/nameKey';
 import { songs } from '../catalog/tables';
-import { BATCH_ROWS } from '../database/bulk';
+import { BATCH_ROWS, bulkInsert } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import { withArtistIds } from './artists';
 import { SongMatcher } from './matching/songMatcher';
@@ -23,7 +24,9 @@ function songOf(row: PreviewRow & { artistId: string }) {
   };
 }
 
-const identityOf = (song: { artistId: string; titleKey: string }) => song.artistId + song.titleKey;
+type Identity = { artistId: string; titleKey: string };
+
+const identityOf = (song: Identity) => song.artistId + song.titleKey;
 
 /** Makes each row a song with no analysis. Rows that name one song share it. */
 export async function withNewSongs(tx: Queries, rows: PreviewRow[]) {
@@ -40,12 +43,12 @@ export async function withNewSongs(tx: Queries, rows: PreviewRow[]) {
 
   const linked: LinkedRow[] = [];
   for (const batch of chunk(distinct, BATCH_ROWS)) {
-    const saved = await tx
-      .insert(songs)
-      .values(batch)
-      // No decision can make a second song of the very same title and artist.
-      .onConflictDoUpdate({ target: [songs.artistId, songs.titleKey], set: { title: songs.title } })
-      .returning({ songId: songs.id, artistId: songs.artistId, titleKey: songs.titleKey });
+    const values = batch.map(song => omit(song, ['artist']));
+    // No decision can make a second song of the very same title and artist.
+    const { rows: saved } = await tx.execute<Identity & { songId: string }>(sql`
+      ${bulkInsert(songs, values)}
+      on conflict (artist_id, title_key) do update set title = songs.title
+      returning id as "songId", artist_id as "artistId", title_key as "titleKey"`);
     for (const { songId, ...song } of saved) {
       for (const { row } of sharers[identityOf(song)] ?? []) linked.push({ ...row, songId });
     }

@@ -3,14 +3,14 @@ import { and, eq } from 'drizzle-orm';
 import { pick, uniqBy } from 'es-toolkit';
 import { songs } from '../catalog/tables';
 import type { Queries } from '../database/connect';
-import { artistFinder, artistKeyOf } from './artists';
+import { artistIds } from './artists';
 import { isAnyOf } from '../database/bulk';
 import type { ListedRow } from './list/readRow';
 import { knownSongs, songsTitledLike } from './matching/knownSongs';
-import { SongMatcher } from './matching/songMatcher';
+import { isSameSong, SongMatcher } from './matching/songMatcher';
 import type { ReleaseList } from './readReleaseList';
 import { karaokeReleases } from './tables';
-import { verdictOf, type Verdict } from './verdict';
+import { withVerdicts, type Verdict } from './verdict';
 
 export type SongChoice = Pick<Song, 'id' | 'title' | 'artist' | 'hasAnalysis'>;
 
@@ -28,19 +28,6 @@ type Stored = typeof karaokeReleases.$inferSelect;
 export const RELEASE_FACTS = ['title', 'artist', 'titleKo', 'artistKo', 'releaseDate'] as const;
 
 const choiceOf = (song: SongChoice) => pick(song, ['id', 'title', 'artist', 'hasAnalysis']);
-
-/** Adds the verdicts. One plainly Japanese row vouches for its artist's other rows. */
-export function withVerdicts(
-  rows: ListedRow[],
-  isKnown: (artist: string) => boolean = () => false,
-) {
-  const plain = rows.filter(row => verdictOf(row, false) === 'japanese');
-  const vouched = new Set(plain.map(row => artistKeyOf(row.artist)));
-  return rows.map(row => ({
-    ...row,
-    verdict: verdictOf(row, vouched.has(artistKeyOf(row.artist)) || isKnown(row.artist)),
-  }));
-}
 
 /** What a list leaves unsaid stays: KY's page of the month, brought weekly, redates nothing. */
 const keptFrom = (stored: Stored, row: ListedRow) => ({
@@ -63,15 +50,15 @@ async function storedReleases(db: Queries, { chain, rows }: ReleaseList) {
 
 /** What importing the list would do with each of its good rows. It writes nothing. */
 export async function previewImport(db: Queries, list: ReleaseList): Promise<PreviewRow[]> {
-  const findArtist = await artistFinder(db);
+  const artists = await artistIds(db);
   const releases = await storedReleases(db, list);
   const titles = list.rows.map(row => row.title);
   const matcher = new SongMatcher(await songsTitledLike(db, titles));
 
-  return withVerdicts(list.rows, artist => Boolean(findArtist(artist))).map(listed => {
+  return withVerdicts(list.rows, [...artists.keys()]).map(listed => {
     const stored = releases.get(listed.chainSongNo);
     // A link, which an editor may have chosen, lasts while the number means the same song.
-    const staysLinked = stored && new SongMatcher([stored]).find(listed).same.length > 0;
+    const staysLinked = stored && isSameSong(stored, listed);
     const row = staysLinked ? { ...listed, ...keptFrom(stored, listed) } : listed;
     const { same, namesakes } = matcher.find(row);
     const song = staysLinked ? stored.song : same[0];

@@ -1,7 +1,20 @@
 import { CHAIN_NAMES, isLocalDate, Refusal, type Chain, type LocalDate } from '@hansojeol/study';
-import { chainNamedIn, columnsOf, listsBothChains, missingColumns } from './list/columns';
+import {
+  chainNamedIn,
+  columnsOf,
+  listsBothChains,
+  mayCountRows,
+  missingColumns,
+} from './list/columns';
 import { dateReader } from './list/dates';
-import { isRemark, readSong, textIn, type ListedRow, type RowPlace } from './list/readRow';
+import {
+  hasLostLetters,
+  isRemark,
+  readSong,
+  textIn,
+  type ListedRow,
+  type RowPlace,
+} from './list/readRow';
 import { readSheets } from './list/readSheets';
 import { RowFault } from './list/rowFault';
 import { sectionsOf, type Section } from './list/sections';
@@ -28,13 +41,22 @@ const JAPANESE_CHAINS = /^(?:joysound|dam)$/i;
 
 export const placeOf = ({ sheet, row }: RowPlace) => `${sheet ? `'${sheet}' 시트 ` : ''}${row}행`;
 
-function readSection({ sheet, header, body }: Section, { chain, date }: ListOptions) {
+function requiredColumns({ sheet, header, body }: Section, chain: Chain) {
   const columns = columnsOf(header.cells, body, chain);
   const missing = missingColumns(columns).join(', ');
-  if (missing) {
-    const place = placeOf({ sheet, row: Math.max(header.number, 1) });
-    throw new Refusal('invalid', `${place}: ${CHAIN_NAMES[chain]} 목록에 ${missing} 열이 없어요.`);
-  }
+  if (!missing) return columns;
+  const place = placeOf({ sheet, row: Math.max(header.number, 1) });
+  const instead =
+    columns.chainSongNo === undefined && header.cells.some(mayCountRows) ? '순번만 있고 ' : '';
+  const cause =
+    header.cells.length > 0
+      ? `${CHAIN_NAMES[chain]} 목록에 ${instead}${missing} 열이`
+      : `이 행 위에 머리글(${missing})이`;
+  throw new Refusal('invalid', `${place}: ${cause} 없어요.`);
+}
+
+function readSection({ sheet, isLossy, header, body }: Section, { chain, date }: ListOptions) {
+  const columns = requiredColumns({ sheet, header, body }, chain);
   const dateCell = (cells: Cell[]) => cells[columns.date ?? -1] ?? '';
   const dateColumn = body.map(({ cells }) => dateCell(cells));
   const readDate = dateReader(dateColumn, date);
@@ -53,7 +75,13 @@ function readSection({ sheet, header, body }: Section, { chain, date }: ListOpti
         if (cells.slice(header.cells.length).some(Boolean)) {
           throw new RowFault('머리글보다 칸이 많으니 쉼표가 든 값은 큰따옴표로 묶어 주세요.');
         }
-        return { sheet, row, ...readSong(cells, columns), ...readDate(dateCell(cells)) };
+        const song = readSong(cells, columns);
+        if (isLossy && hasLostLetters(song)) {
+          throw new RowFault(
+            '저장하면서 일부 글자가 ?로 바뀌었으니 원본을 xlsx나 CSV UTF-8로 저장해 주세요.',
+          );
+        }
+        return { sheet, row, ...song, ...readDate(dateCell(cells)) };
       } catch (error) {
         if (!(error instanceof RowFault)) throw error;
         return { sheet, row, message: error.message };

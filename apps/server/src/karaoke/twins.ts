@@ -1,8 +1,8 @@
 import { and, eq, ne } from 'drizzle-orm';
-import { looseKey } from '../catalog/nameKey';
 import { artists, songs } from '../catalog/tables';
 import { isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/connect';
+import { artistKeyOf, leadArtistOf } from './matching/credits';
 import { knownSongs, songsTitledLike, type KnownSong } from './matching/knownSongs';
 import { SongMatcher, type Named } from './matching/songMatcher';
 import { mergeSongs } from './mergeSongs';
@@ -32,9 +32,11 @@ async function absorbTwins(tx: Queries, artistId: string) {
 
 /** Takes over the songs that were imported under another of the artist's names. */
 async function adoptStrays(tx: Queries, artist: typeof artists.$inferSelect) {
-  const keys = [artist.name, ...artist.aliases].map(looseKey);
+  // The songs of A are not those of A feat. B.
+  const names = [artist.name, ...artist.aliases].filter(name => leadArtistOf(name) === name);
+  const keys = names.map(artistKeyOf);
   const isStray = and(
-    isAnyOf(artists.looseKey, keys),
+    isAnyOf(artists.matchKey, keys),
     ne(artists.id, artist.id),
     eq(artists.isImported, true),
   );

@@ -18,6 +18,11 @@ const gram = (side: Side, text: string) => crc32(text, SEEDS[side]) | 0;
 /** Marks the songs with lyrics, which a common query must not crowd out. */
 export const PUBLISHED = 0;
 
+export const publishedFirst = (probes: Probe[]) => [
+  ...probes.map(probe => [...probe, PUBLISHED]),
+  ...probes,
+];
+
 /** An open syllable, or else one character. */
 export const beatsOf = (key: string): string[] =>
   key.match(/[ㄱ-ㅎ][ㅏ-ㅣ]|[GDBJSNMRHYW][AIUEO]|./gu) ?? [];

@@ -2,7 +2,7 @@ import { hasKanji } from '@hansojeol/lyrics/japanese';
 import { and, eq, exists, inArray, ne, sql } from 'drizzle-orm';
 import { chunk, compact, groupBy, memoize, uniq } from 'es-toolkit';
 import { artists, lyricVersions, songs } from '../catalog/tables';
-import { BATCH_ROWS, isAnyOf } from '../database/bulk';
+import { BATCH_ROWS, bulkInsert, isAnyOf } from '../database/bulk';
 import type { Queries } from '../database/connect';
 import type { Analysis } from '../editor/analysis';
 import { splitTitle } from '../karaoke/matching/titles';
@@ -81,12 +81,16 @@ async function writeEntries(tx: Queries, analysis: Analysis, songIds: string[]) 
   const keysOfAll = (names: string[]) => joinKeys(names.map(name => keysOfName(name)));
 
   const entries = named.map(({ titles, credits, notes, isPublished, ...song }) => {
-    const keys = { title: keysOfAll(titles), artist: keysOfAll(credits), note: keysOfAll(notes) };
+    const keys = {
+      title: keysOfAll(titles),
+      artist: keysOfAll(credits),
+      note: { ...keysOfAll(notes), skeletons: [] },
+    };
     const grams = gramsOf(keys).concat(isPublished ? PUBLISHED : []);
     return { ...song, keys, grams };
   });
   await tx.delete(searchEntries).where(isAnyOf(searchEntries.songId, songIds));
-  if (entries.length > 0) await tx.insert(searchEntries).values(entries);
+  if (entries.length > 0) await tx.execute(bulkInsert(searchEntries, entries));
 }
 
 /** Rewrites what exactly these songs can be found by. */

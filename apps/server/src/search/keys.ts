@@ -2,7 +2,7 @@ import { kanjiGlosses } from '@hansojeol/lyrics/kanji';
 import { disassemble } from 'es-hangul';
 import { compact, memoize, uniq } from 'es-toolkit';
 import { looseKey } from '../catalog/nameKey';
-import { inHangul, skeletonOf, soundOf, withPlainConsonants, withShortVowels } from './sounds';
+import { inHangul, skeletonOf, soundOf, withPlainConsonants, shortened } from './sounds';
 
 /** What a title, an artist or a note can be found by. */
 export interface Keys {
@@ -66,7 +66,7 @@ export function keysOf(name: string, readings: string[]): Keys {
   return {
     parts: [
       ...[written, ...asHanja(written)].map(asTyped),
-      ...sounds.map(withShortVowels),
+      ...sounds.map(shortened),
       // Shortened, とりのうた would no longer hold うた.
       ...sounds,
       ...initials,

@@ -4,7 +4,7 @@ import {
   beatsOf,
   probeFor,
   probesAround,
-  PUBLISHED,
+  publishedFirst,
   skeletonGram,
   type Extent,
   type Probe,
@@ -52,10 +52,9 @@ function asOneName(text: string): Lookup {
   const probesOf = (extent: Extent, side: Side) =>
     query.forms.map(({ key }) => probeFor(side, extent, key));
   return {
-    probes: EXTENTS.flatMap(extent => SIDES.map(side => probesOf(extent, side))).flatMap(probes => [
-      ...probes.map(probe => [...probe, PUBLISHED]),
-      ...probes,
-    ]),
+    probes: EXTENTS.flatMap(extent =>
+      SIDES.flatMap(side => publishedFirst(probesOf(extent, side))),
+    ),
     rank: keys => Math.min(rankIn(keys.title, query), rankInRest(keys, query)),
   };
 }
@@ -88,9 +87,11 @@ function asTwoNames(text: string): Lookup {
       .filter(({ key }) => forms.length === 1 || !/^[ぁ-ゖㄱ-ㅣ]*[ぁ-ゖㅏ-ㅣ][ㄱ-ㅎ]*$/.test(key))
       .map(({ key }) => probeFor(side, 'part', key));
   return {
-    probes: pairs.flatMap(({ title, rest }) =>
-      probesOf('title', title).flatMap(probe =>
-        probesOf('rest', rest).map(other => [...probe, ...other]),
+    probes: publishedFirst(
+      pairs.flatMap(({ title, rest }) =>
+        probesOf('title', title).flatMap(probe =>
+          probesOf('rest', rest).map(other => [...probe, ...other]),
+        ),
       ),
     ),
     rank: keys =>

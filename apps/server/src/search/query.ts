@@ -8,7 +8,7 @@ import {
   soundOf,
   withFinalsSounded,
   withPlainConsonants,
-  withShortVowels,
+  shortened,
 } from './sounds';
 
 /** One thing that a query may mean. */
@@ -37,7 +37,7 @@ function keyOf(text: string): string {
 }
 
 const hangulOf = (text: string) => keyOf(sparingJamo(text, inHangul));
-const shortSoundOf = (hangul: string) => withShortVowels(soundOf(hangul));
+const shortSoundOf = (hangul: string) => shortened(soundOf(hangul));
 
 /** On the way to 요루니 a keyboard shows 요룬, on the way to 키미와 키미오, and romaji stops at `yorun`. */
 function unfinished(text: string): string[] {

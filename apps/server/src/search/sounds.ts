@@ -59,7 +59,7 @@ const syllableSound = memoize((syllable: string) => {
 });
 
 const BETWEEN_SYLLABLES: Rule[] = [
-  [/L(?=R)|X(?=[NM])/g, ''], // 블루 and 부루, 콘니치와 and 코니치와
+  [/L(?=R)/g, ''], // 블루 and 부루
   [/L/g, 'RU'], // 아이돌 and 아이도루
 ];
 
@@ -71,9 +71,9 @@ export function soundOf(hangul: string): string {
   return rewrite(sound, BETWEEN_SYLLABLES);
 }
 
-/** 토우쿄우, 토오쿄오 and 도쿄 are one word. */
-export const withShortVowels = (sound: string) =>
-  sound.replace(/A+|I+|U+|E[EI]*|O[OU]*/g, long => long.charAt(0));
+/** 토우쿄우, 토오쿄오 and 도쿄 are one word, and so are 콘니치와 and 코니치와. */
+export const shortened = (sound: string) =>
+  sound.replace(/X(?=[NM])/g, '').replace(/AA+|II+|UU+|E[EI]+|O[OU]+/g, long => long.charAt(0));
 
 const TO_KEYBOARD_ROMAJI: Rule[] = [
   [/l/g, 'r'],

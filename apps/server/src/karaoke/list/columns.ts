@@ -38,8 +38,6 @@ const BRANDS: Record<Chain, RegExp> = {
   tj: /(?<![a-z])(?:tj(?:media|미디어)?|taejin|chaina)|태진/,
   ky: /(?<![a-z])(?:ky|kumyoung|chainb)|금영/,
 };
-/** Names that editors also give to the column that counts the rows. */
-const MAY_COUNT_ROWS = /^(?:번호|no|number|num|番号)$/;
 const LONGEST_HEADER = 60;
 
 const bare = (text: string) => text.normalize('NFKC').toLowerCase().replace(/\P{L}/gu, '');
@@ -71,6 +69,10 @@ export function headerScore(cells: Cell[]): number {
 export const listsBothChains = (header: Cell[]) =>
   CHAINS.every(chain => header.some(cell => meaningOf(cell)?.chain === chain));
 
+/** Names that editors also give to the column that counts the rows. */
+export const mayCountRows = (header: Cell) =>
+  /^(?:번호|no|number|num|番号)$/.test(bare(String(header)));
+
 function countsRows(body: SheetRow[], index: number): boolean {
   const numbers = body.map(({ cells }) => Number(cells[index])).filter(number => number > 0);
   const counted = numbers.filter(number => number <= body.length);
@@ -80,7 +82,7 @@ function countsRows(body: SheetRow[], index: number): boolean {
 export function columnsOf(header: Cell[], body: SheetRow[], chain: Chain): Columns {
   const meanings = header.flatMap((cell, index) => {
     const meaning = meaningOf(cell);
-    const isRank = MAY_COUNT_ROWS.test(bare(String(cell))) && countsRows(body, index);
+    const isRank = mayCountRows(cell) && countsRows(body, index);
     return meaning && !isRank && (meaning.chain ?? chain) === chain ? { ...meaning, index } : [];
   });
   const columns: Columns = {};

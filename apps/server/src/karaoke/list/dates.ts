@@ -38,7 +38,7 @@ const joined = (year = '', ...rest: string[]) =>
 
 const isReal = (listed: string) => isLocalDate(listed) || isLocalDate(`${listed}-01`);
 
-/** What a spelling may mean, by the order of its parts. Some of these may be no real date. */
+/** What a spelling may mean, by the convention that it would follow. Not all are real dates. */
 type Readings = Record<string, string>;
 
 function withMonthName(month: string, [first = '', second]: string[]): Readings {
@@ -71,7 +71,8 @@ function readingsOf(spelling: string, given?: LocalDate): Readings {
   if (c?.length === 4) return { mdy: joined(c, a, b), dmy: joined(c, b, a) };
   if (c) return { ymd: joined(a, b, c), ...(text.includes('/') && { mdy: joined(c, a, b) }) };
   // Excel takes 2026.10 for a number and drops its zero.
-  if (/^\d{4}\.1$/.test(text)) return { january: joined(a, '1'), october: joined(a, '10') };
+  if (/^\d{4}\.1$/.test(text)) return { unpadded: joined(a, '1'), padded: joined(a, '10') };
+  if (/^\d{4}\.0?\d$/.test(text)) return { [b.length > 1 ? 'padded' : 'unpadded']: joined(a, b) };
   if (a.length === 4 || Number(a) > 12 || /[년年]/.test(text)) return { ymd: joined(a, b) };
   return given ? { ymd: nearest(given, a, b) } : {};
 }
@@ -97,12 +98,12 @@ export function dateReader(column: Cell[], given?: LocalDate): (cell: Cell) => L
   const certain = uniq(column.map(spellingOf))
     .map(spelling => realReadings(spelling))
     .filter(readings => readings.length === 1);
-  const provenOrders = new Set(certain.flat().map(([order]) => order));
+  const proven = new Set(certain.flat().map(([convention]) => convention));
 
   function listedDateOf(spelling: string): string {
     const readings = realReadings(spelling);
     const likely = readings.filter(
-      ([order, listed]) => provenOrders.has(order) || given?.startsWith(listed),
+      ([convention, listed]) => proven.has(convention) || given?.startsWith(listed),
     );
     const [listed, other] = uniq((likely.length > 0 ? likely : readings).map(([, date]) => date));
     if (!listed) {

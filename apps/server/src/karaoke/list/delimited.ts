@@ -17,24 +17,41 @@ function delimiterOf(text: string): string {
   );
 }
 
-export function delimitedSheet(text: string, mostRows: number): Sheet {
+const unclosedQuote = (row: number) =>
+  new Refusal('invalid', `${row}행: 큰따옴표가 닫히지 않았어요.`);
+
+function recordsOf(text: string, delimiter: string, mostRows: number): string[][] {
+  const spaceBeforeQuoted = new RegExp(
+    `(?<=[${delimiter}]) +(?="[^"\\n]*" *(?:[${delimiter}]|$))`,
+    'gm',
+  );
   try {
-    const records = parse(text.replace(/([,;|]) +(?="[^"\n]*"\s*(?:\1|$))/gm, '$1'), {
-      delimiter: delimiterOf(text),
+    return parse(text.replace(spaceBeforeQuoted, ''), {
+      delimiter,
       record_delimiter: ['\r\n', '\n', '\r'],
       relax_column_count: true,
       // Text pasted from a page quotes nothing: 明日は来るから ("ONE PIECE"ED).
       relax_quotes: true,
       to: mostRows,
     });
-    const rows = records.map((record, index) => ({
+  } catch (error) {
+    throw error instanceof CsvError ? unclosedQuote(Number(error.records) + 1) : error;
+  }
+}
+
+export function delimitedSheet(text: string, mostRows: number): Sheet {
+  const delimiter = delimiterOf(text);
+  const rows = recordsOf(text, delimiter, mostRows).map((record, index) => {
+    // A stray quotation mark that a later one closes makes one cell of the rows between them.
+    const holdsRows = (cell: string) =>
+      /[\r\n]/.test(cell) &&
+      /\d{4}/.test(cell) &&
+      cell.split(delimiter).length >= Math.max(record.length, 3);
+    if (record.some(holdsRows)) throw unclosedQuote(index + 1);
+    return {
       number: index + 1,
       cells: record.map(cell => tidyCell(cell).replace(TEXT_GUARD, '$1')),
-    }));
-    return { rows };
-  } catch (cause) {
-    if (!(cause instanceof CsvError)) throw cause;
-    const message = `${Number(cause.records) + 1}행: 큰따옴표가 닫히지 않았어요.`;
-    throw new Refusal('invalid', message, { cause });
-  }
+    };
+  });
+  return { rows };
 }

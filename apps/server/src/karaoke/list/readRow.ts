@@ -88,3 +88,8 @@ export function readSong(cells: Cell[], columns: Columns): ListedSong {
     writers: `${text('lyricist')} ${text('composer')}`.trim(),
   };
 }
+
+/** CP949 has neither 駆 nor ー, so Korean Excel saves 夜に駆ける as 夜に?ける. A question ends in か? or a space. */
+export const hasLostLetters = ({ title, artist }: ListedSong) =>
+  /^\?|(?<![か!?])\?+[ぁ-ヺ\p{sc=Han}]/u.test(title) ||
+  /^\?|\?[ぁ-ヺ\p{sc=Han}]|[ァ-ヺ\p{sc=Han}]\?/u.test(artist);

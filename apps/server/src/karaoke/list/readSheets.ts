@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { decodeText } from '@hansojeol/lyrics/files';
 import { Refusal } from '@hansojeol/study';
 import { sumBy } from 'es-toolkit';
@@ -26,7 +27,9 @@ async function sheetsOf(file: Buffer): Promise<Sheet[]> {
   }
   // A title row may open with a bracket too: [TJ] 5월 신곡.
   const isJson = /^\s*(?:\{\s*["}]|\[\s*[{\]])/.test(text);
-  return [isJson ? jsonSheet(text) : delimitedSheet(text, MOST_ROWS + 1)];
+  if (isJson) return [jsonSheet(text)];
+  // Of the encodings that are not UTF-8, only UTF-16 has zero bytes.
+  return [{ ...delimitedSheet(text, MOST_ROWS + 1), isLossy: !isUtf8(file) && !file.includes(0) }];
 }
 
 /** The filled rows of a file. Its content tells its format. */

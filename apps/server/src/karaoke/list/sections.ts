@@ -5,6 +5,7 @@ import type { Sheet, SheetRow } from './sheet';
 /** A header and the rows under it. Pages pasted one after another each bring their own. */
 export interface Section {
   sheet?: string;
+  isLossy?: boolean;
   header: SheetRow;
   body: SheetRow[];
 }
@@ -19,15 +20,15 @@ const looksLikeSong = ({ cells }: SheetRow) =>
   cells.filter(cell => typeof cell === 'string' && /\p{L}/u.test(cell)).length >= 2;
 
 /** Title rows are dropped. Songs above any header get an empty one, which is then reported. */
-export function sectionsOf({ name, rows }: Sheet): Section[] {
+export function sectionsOf({ name, isLossy, rows }: Sheet): Section[] {
   const sections: Section[] = [];
   for (const row of rows) {
     const current = sections.at(-1);
-    if (isHeader(row)) sections.push({ sheet: name, header: row, body: [] });
+    if (isHeader(row)) sections.push({ header: row, body: [] });
     else if (current) current.body.push(row);
     else if (looksLikeSong(row)) {
-      sections.push({ sheet: name, header: { number: row.number, cells: [] }, body: [row] });
+      sections.push({ header: { number: row.number, cells: [] }, body: [row] });
     }
   }
-  return sections;
+  return sections.map(section => ({ ...section, sheet: name, isLossy }));
 }

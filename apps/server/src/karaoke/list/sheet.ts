@@ -11,6 +11,8 @@ export interface SheetRow {
 export interface Sheet {
   /** Only in a workbook of several sheets. */
   name?: string;
+  /** Saved in an encoding such as CP949, which turns the letters it lacks into question marks. */
+  isLossy?: boolean;
   rows: SheetRow[];
 }
 

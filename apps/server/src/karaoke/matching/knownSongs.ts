@@ -32,7 +32,7 @@ export type KnownSong = Awaited<ReturnType<typeof knownSongs>>[number];
 export const songsTitledLike = (db: Queries, titles: string[]) =>
   knownSongs(
     db,
-    sql`${songs.id} in (
+    sql`${songs.id} = any(array(
       select alike.id from unnest(${sql.param(titleHeadsOf(titles))}::text[]) head
-      join ${songs} alike on alike.title_heads @> array[head])`,
+      join ${songs} alike on alike.title_heads @> array[head]))`,
   );

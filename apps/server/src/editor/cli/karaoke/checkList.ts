@@ -1,7 +1,6 @@
 import { pick } from 'es-toolkit';
 import { readReleaseList, refuseBadRows } from '../../../karaoke/readReleaseList';
-import { withVerdicts } from '../../../karaoke/previewImport';
-import type { Verdict } from '../../../karaoke/verdict';
+import { withVerdicts, type Verdict } from '../../../karaoke/verdict';
 import { readInput } from '../readInput';
 import type { KaraokeOptions } from './command';
 import { reportDoubtful } from './reportDoubtful';
