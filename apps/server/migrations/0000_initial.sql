@@ -36,7 +36,7 @@ CREATE TABLE "artists" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"name_key" text NOT NULL,
-	"loose_key" text DEFAULT '' NOT NULL,
+	"match_key" text DEFAULT '' NOT NULL,
 	"is_imported" boolean DEFAULT false NOT NULL,
 	"aliases" text[] DEFAULT '{}' NOT NULL,
 	CONSTRAINT "artists_nameKey_unique" UNIQUE("name_key")
