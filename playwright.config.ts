@@ -4,13 +4,12 @@ import { chromiumOptions } from './dev/chromium';
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 
-const screenshotProjects = [PHONE, SMALL_PHONE].flatMap(viewport =>
-  (['light', 'dark'] as const).map(colorScheme => ({
-    name: `screens-${viewport.width}-${colorScheme}`,
-    testDir: 'test/screenshots',
-    use: { viewport, colorScheme, deviceScaleFactor: 2 },
-  })),
-);
+const screens = (viewport: typeof PHONE, colorScheme: 'light' | 'dark', textScale?: number) => ({
+  name: `screens-${viewport.width}-${textScale ? 'large' : colorScheme}`,
+  testDir: 'test/screenshots',
+  metadata: { textScale },
+  use: { viewport, colorScheme, deviceScaleFactor: 2 },
+});
 
 export default defineConfig({
   globalSetup: './test/browser/support/buildPreview.ts',
@@ -32,6 +31,10 @@ export default defineConfig({
     { name: 'acceptance', testDir: 'test/acceptance' },
     // The tour that takes the screenshots also scans every screen for accessibility.
     { name: 'browser', testDir: 'test', testMatch: ['browser/*.spec.ts', 'screenshots/*.spec.ts'] },
-    ...screenshotProjects,
+    screens(PHONE, 'light'),
+    screens(PHONE, 'dark'),
+    screens(SMALL_PHONE, 'light'),
+    screens(SMALL_PHONE, 'dark'),
+    screens(SMALL_PHONE, 'light', 1.3),
   ],
 });

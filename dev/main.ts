@@ -22,7 +22,10 @@ await runCommand(async () => {
 
   console.log('Preparing the samples and the preview. The first start takes about a minute.');
   const script = await watchScript();
-  await Promise.all([script(), seedSamples(server.services, Intl.DateTimeFormat().resolvedOptions().timeZone)]);
+  await Promise.all([
+    script(),
+    seedSamples(server.services, Intl.DateTimeFormat().resolvedOptions().timeZone),
+  ]);
   const preview = await servePreview({ script, styles: previewStyles }, server.url, PREVIEW_PORT);
 
   console.log(`

@@ -31,7 +31,12 @@ const config = mergeConfig(getDefaultConfig(MOBILE), {
 /** The preview's script as a release build, for tests and benchmarks. */
 export async function releaseScript(): Promise<string> {
   const entry = join(REPOSITORY, `${ENTRY}.tsx`);
-  const { code } = await Metro.runBuild(config, { entry, platform: 'web', dev: false, minify: true });
+  const { code } = await Metro.runBuild(config, {
+    entry,
+    platform: 'web',
+    dev: false,
+    minify: true,
+  });
   return code;
 }
 

@@ -7,7 +7,10 @@ const STYLES = new URL('preview.css', FOLDER);
 
 /** Builds once to disk, where every test process can read it. */
 export async function buildRelease() {
-  const [{ releaseScript }, { previewStyles }] = [await import('./metro'), await import('./styles')];
+  const [{ releaseScript }, { previewStyles }] = [
+    await import('./metro'),
+    await import('./styles'),
+  ];
   await mkdir(FOLDER, { recursive: true });
   await writeFile(SCRIPT, await releaseScript());
   await writeFile(STYLES, await previewStyles());

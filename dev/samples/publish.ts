@@ -12,7 +12,11 @@ import { sampleArtwork } from './artwork';
 import { sampleLyrics, type SampleSong } from './catalogue';
 
 /** Takes the same path as an editor's song, with no corrections. */
-export async function publishSample(db: Queries, analysis: Analysis, sample: SampleSong): Promise<SongDetail> {
+export async function publishSample(
+  db: Queries,
+  analysis: Analysis,
+  sample: SampleSong,
+): Promise<SongDetail> {
   const { slug, hasLyrics, ...details } = sample;
   const record = { ...details, artworkId: await saveArtwork(db, await sampleArtwork(slug)) };
   if (!hasLyrics) {

@@ -8,7 +8,10 @@ import { reviewLog } from '../support/database';
 
 const at = (date, time) => new Date(`${date}T${time}+09:00`);
 
-test('1. a new account sees the empty state, nothing due and no streak', async ({ phone, server }) => {
+test('1. a new account sees the empty state, nothing due and no streak', async ({
+  phone,
+  server,
+}) => {
   await phone.start(await server.signIn());
   await phone.sees('노래를 검색해서 시작해 보세요');
   await phone.hasDue(0);
@@ -24,7 +27,10 @@ test('2. tapping a kanji word shows its reading, meaning and level', async ({ ph
   await expect(phone.role('dialog')).toContainText(/やくそく.*約束.*N4.*약속/);
 });
 
-test('3. "Don\'t know" makes the word due and gives the song a wordbook', async ({ phone, server }) => {
+test('3. "Don\'t know" makes the word due and gives the song a wordbook', async ({
+  phone,
+  server,
+}) => {
   const song = await server.publish();
   await phone.start(await server.signIn());
   await phone.openSong(song);
@@ -36,7 +42,11 @@ test('3. "Don\'t know" makes the word due and gives the song a wordbook', async 
   await expect(phone.role('button', new RegExp(`${song.title}.*단어 1개`))).toBeVisible();
 });
 
-test('4. Good on two due days in a row gives one day and then three', async ({ phone, page, server }) => {
+test('4. Good on two due days in a row gives one day and then three', async ({
+  phone,
+  page,
+  server,
+}) => {
   const song = await server.publish();
   await page.clock.install({ time: at(daysAgo(0), '12:00') });
   await phone.start(await learnerWith(server, past => past.mark(song, '夢')));
@@ -63,7 +73,10 @@ test('5. the N5 chip emphasises only N5 words', async ({ phone, server }) => {
   await expect(phone.word('夢').getByText('夢')).toHaveCSS('font-family', /Regular/);
 });
 
-test('6. three of ten words marked is 70%, silver, and exactly one card', async ({ phone, server }) => {
+test('6. three of ten words marked is 70%, silver, and exactly one card', async ({
+  phone,
+  server,
+}) => {
   const song = await server.publish();
   await phone.start(await server.signIn());
   await phone.openSong(song);
@@ -84,7 +97,10 @@ test('6. three of ten words marked is 70%, silver, and exactly one card', async 
   await expect(phone.role('img', / 카드$/)).toHaveAccessibleName(`${song.title}, 실버 노래 카드`);
 });
 
-test('7. studying yesterday and today fills both days and makes a streak of 2', async ({ phone, server }) => {
+test('7. studying yesterday and today fills both days and makes a streak of 2', async ({
+  phone,
+  server,
+}) => {
   const song = await server.publish();
   await phone.start(await learnerWith(server, past => past.mark(song, '夢').checkpoint(song.id)));
   await phone.tap('복습 시작하기');
@@ -98,11 +114,17 @@ test('7. studying yesterday and today fills both days and makes a streak of 2', 
   await expect(phone.role('img', `${dateText(daysAgo(1))}, 공부함`)).toBeVisible();
 });
 
-test('8. a reminder comes at its time, unless a review came first', async ({ phone, page, server }) => {
+test('8. a reminder comes at its time, unless a review came first', async ({
+  phone,
+  page,
+  server,
+}) => {
   const song = await server.publish();
   const reminder = phone.role('button', /오늘의 복습 시간이에요/);
   await page.clock.install({ time: at(daysAgo(0), '12:00') });
-  await phone.start(await learnerWith(server, past => past.mark(song, '夢', '涙').checkpoint(song.id)));
+  await phone.start(
+    await learnerWith(server, past => past.mark(song, '夢', '涙').checkpoint(song.id)),
+  );
 
   async function remindAt(time) {
     await phone.tap(/^알림 시간/);
@@ -147,7 +169,12 @@ test("9. the previous month's releases are grouped by date", async ({ phone, ser
   await phone.tap('이전 달');
 
   const top = async locator => (await locator.first().boundingBox()).y;
-  const order = [phone.role('heading', dateText(late)), phone.text('おそい歌'), phone.role('heading', dateText(early)), phone.text('はやい歌')];
+  const order = [
+    phone.role('heading', dateText(late)),
+    phone.text('おそい歌'),
+    phone.role('heading', dateText(early)),
+    phone.text('はやい歌'),
+  ];
   await expect(async () => {
     const tops = await Promise.all(order.map(top));
     expect(tops).toEqual([...new Set(tops)].sort((a, b) => a - b));
@@ -155,7 +182,12 @@ test("9. the previous month's releases are grouped by date", async ({ phone, ser
   await expect(phone.role('button', /^(まえ|きょう)の歌/)).toHaveCount(0);
 });
 
-test('10. a copied link opens a page that shows the signature', async ({ phone, secondPhone, page, server }) => {
+test('10. a copied link opens a page that shows the signature', async ({
+  phone,
+  secondPhone,
+  page,
+  server,
+}) => {
   const song = await server.publish();
   await phone.start(await learnerWith(server, past => past.mark(song, '夢').checkpoint(song.id)));
   await phone.tap('내 카드 1장');
@@ -165,8 +197,13 @@ test('10. a copied link opens a page that shows the signature', async ({ phone, 
     await phone.tap('공유하기');
     await phone.tap('링크 복사하기');
     await secondPhone.page.goto(await page.evaluate(() => navigator.clipboard.readText()));
-    const address = await secondPhone.role('img', new RegExp(song.title)).evaluate(image => image.src);
-    return sharp(await (await fetch(address)).arrayBuffer()).greyscale().raw().toBuffer();
+    const address = await secondPhone
+      .role('img', new RegExp(song.title))
+      .evaluate(image => image.src);
+    return sharp(await (await fetch(address)).arrayBuffer())
+      .greyscale()
+      .raw()
+      .toBuffer();
   }
 
   const unsigned = await sharedPicture();
@@ -176,13 +213,19 @@ test('10. a copied link opens a page that shows the signature', async ({ phone, 
   await phone.tap('저장하기');
   await expect(phone.role('img', /사인 있음/)).toBeVisible();
 
-  const inked = (await sharedPicture()).filter((shade, index) => shade > 240 && unsigned[index] < 200);
+  const inked = (await sharedPicture()).filter(
+    (shade, index) => shade > 240 && unsigned[index] < 200,
+  );
   expect(inked.length).toBeGreaterThan(1000);
 });
 
-test("11. stopping a song leaves due only the words it shares", async ({ phone, server }) => {
+test('11. stopping a song leaves due only the words it shares', async ({ phone, server }) => {
   const [song, other] = [await server.publish(), await server.publish()];
-  await phone.start(await learnerWith(server, past => past.mark(song, '夢', '涙', '空').mark(other, '空').checkpoint(song.id)));
+  await phone.start(
+    await learnerWith(server, past =>
+      past.mark(song, '夢', '涙', '空').mark(other, '空').checkpoint(song.id),
+    ),
+  );
   await phone.hasDue(3);
   await phone.tap(new RegExp(song.title));
   await phone.tap('더보기');
@@ -194,9 +237,14 @@ test("11. stopping a song leaves due only the words it shares", async ({ phone, 
   await expect(phone.role('heading', '空')).toBeVisible();
 });
 
-test('12. three reviews made offline reach the server on reconnecting', async ({ phone, server }) => {
+test('12. three reviews made offline reach the server on reconnecting', async ({
+  phone,
+  server,
+}) => {
   const song = await server.publish();
-  const session = await learnerWith(server, past => past.mark(song, '夢', '涙', '空', '駅').checkpoint(song.id));
+  const session = await learnerWith(server, past =>
+    past.mark(song, '夢', '涙', '空', '駅').checkpoint(song.id),
+  );
   await phone.start(session);
   await phone.hasDue(4);
 

@@ -6,7 +6,8 @@ const BANNER = `position: fixed; inset: 8px 8px auto; padding: 14px 16px; border
   background: ${palettes.dark.quiet}; color: ${palettes.dark.ink}; font: 14px ${faces.korean.medium}; text-align: left`;
 
 /** Set `localStorage.notifications` to `denied` or `inexact` to see those states. */
-const permission = async () => (localStorage.getItem('notifications') ?? 'granted') as ReminderPermission;
+const permission = async () =>
+  (localStorage.getItem('notifications') ?? 'granted') as ReminderPermission;
 
 /** Shows each reminder as a banner on the page when its time comes. */
 export function bannerNotifier(): Notifier {

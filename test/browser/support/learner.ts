@@ -12,4 +12,5 @@ export async function learnerWith(server, write) {
   return session;
 }
 
-export const dueOnServer = async (server, session) => (await server.call('GET /v1/me', session)).body.dueCount;
+export const dueOnServer = async (server, session) =>
+  (await server.call('GET /v1/me', session)).body.dueCount;

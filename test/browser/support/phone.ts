@@ -11,7 +11,10 @@ export class Phone {
   async start(session) {
     if (session) {
       await this.page.goto(`${this.server.previewUrl}/health`);
-      await this.page.evaluate(json => localStorage.setItem('session.v1:session', json), JSON.stringify(session));
+      await this.page.evaluate(
+        json => localStorage.setItem('session.v1:session', json),
+        JSON.stringify(session),
+      );
     }
     const synced = session && this.page.waitForResponse('**/v1/sync');
     await this.page.goto(this.server.previewUrl);
@@ -48,7 +51,9 @@ export class Phone {
   }
 
   hasDue(count) {
-    return expect(this.role('heading', /오늘 복습할 단어는/)).toHaveText(new RegExp(`\\s${count}개`));
+    return expect(this.role('heading', /오늘 복습할 단어는/)).toHaveText(
+      new RegExp(`\\s${count}개`),
+    );
   }
 
   async search(query) {

@@ -4,7 +4,12 @@ import { noAnalysis } from '../../support/server';
 
 /** Imports `[number, title, date, artist?]` rows as an editor's file. */
 export async function listReleases(server, chain, rows) {
-  const lines = rows.map(([number, title, date, artist = 'テスト楽団']) => [number, title, artist, date].join());
-  const list = await readReleaseList(Buffer.from(['곡번호,곡명,가수,등록일', ...lines].join('\n')), { chain });
+  const lines = rows.map(([number, title, date, artist = 'テスト楽団']) =>
+    [number, title, artist, date].join(),
+  );
+  const list = await readReleaseList(
+    Buffer.from(['곡번호,곡명,가수,등록일', ...lines].join('\n')),
+    { chain },
+  );
   await importReleases(server.db, noAnalysis, list, { all: true });
 }
