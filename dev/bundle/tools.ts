@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { mkdir, readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { type Autolinked, type Bundle, type Platform, ROOT } from './faults';
@@ -35,6 +36,8 @@ export async function buildBundle(platform: Platform): Promise<Bundle> {
     '--entry-file=index.js',
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,
+    // Left to itself, Metro uses one of two cores.
+    `--max-workers=${availableParallelism()}`,
   );
   const { sources }: Pick<Bundle, 'sources'> = JSON.parse(await readFile(`${path}.map`, 'utf8'));
   return {

@@ -33,7 +33,7 @@ const values = (file: string, tag: string) =>
     elements(readXml(RES, file), tag).map(value => [attributes(value).name, value.textContent]),
   );
 
-/** The pixels that are more solid than clear, each with its distance in dp from the centre. */
+/** The pixels that are more solid than clear, each with its distance from the centre. */
 async function solidPixels(file: string) {
   const { data, info } = await sharp(locate(RES, file)).raw().toBuffer({ resolveWithObject: true });
   const centre = info.width / 2;
