@@ -4,11 +4,11 @@ import { themeCss } from '../pages/themeCss';
 const { width, height } = CARD_SIZE;
 const corner = (side: number) => `${((100 * CARD_RADIUS) / side).toFixed(2)}%`;
 
-// One title is not worth the Japanese font's megabytes, so the phone's own face sets it.
+// One title is not worth the Japanese font's megabytes, so the phone's own face sets its kanji.
 export const pageStyle = `${themeCss}
 :root{color-scheme:dark}
 body{background:${STAGE.background};color:${STAGE.text};text-align:center;line-height:1.5}
-[lang=ja]{font-family:sans-serif}
+[lang=ja]{font-family:inherit}
 h1,p{margin:0;max-width:26rem;text-wrap:balance}
 h1{font-size:1.375rem;line-height:1.4;letter-spacing:-.02em}
 main{display:flex;flex-direction:column;align-items:center;justify-content:center;gap:4px;min-height:100vh;min-height:100svh;padding:32px 24px;overflow:hidden}

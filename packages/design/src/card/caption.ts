@@ -8,7 +8,7 @@ const ARTIST_SIZE = 28;
 const ARTIST_LINE = 42;
 const TITLE_LEADING = 1.22;
 const FOOTER_SIZE = 24;
-const QUIETER = 0.84;
+const QUIETER = 0.88;
 
 interface Place {
   margin: number;

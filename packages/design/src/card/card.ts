@@ -10,12 +10,13 @@ const LAYOUTS = { song: songCard, artist: artistCard };
 
 const SIGNATURE_BOX = { x: 40, y: 72, width: 470, height: 470 };
 const EDGE_OFFSETS = [
-  [0, -4],
-  [-4, 3],
-  [4.5, 3.5],
+  [-2, -2],
+  [2.6, -2],
+  [-2, 3],
+  [2.6, 3],
 ];
 
-/** The strokes, nudged three ways, mask a dark edge that keeps white ink legible on white art. */
+/** The strokes, nudged four ways, mask a dark edge that keeps white ink legible on white art. */
 function autograph(defs: Defs, href: string) {
   const strokes = defs.add('g', '', image(href, SIGNATURE_BOX));
   const area = boxAttributes(inset(SIGNATURE_BOX, -4));

@@ -16,11 +16,17 @@ function waveform(title: string, { x, y, width, height }: Box) {
 }
 
 /** The wave is always drawn: it also shows while artwork loads, or cannot for want of a network. */
-export function picture(defs: Defs, { grade, title, artwork }: CardFace, box: Box): string {
+export function picture(defs: Defs, face: CardFace, box: Box): string {
+  const { grade, title, artwork, signature } = face;
   const { shade, lacquer, foil } = GRADE_LOOKS[grade];
   return [
     fill(frame(box), defs.linear(box, evenStops([shade, lacquer, lacquer]))),
-    stroke(waveform(title, box), defs.linear(box, evenStops(foil)), box.width / 44),
+    stroke(
+      waveform(title, box),
+      defs.linear(box, evenStops(foil)),
+      box.width / 44,
+      signature ? 0.35 : 1,
+    ),
     artwork ? image(artwork, box) : '',
   ].join('');
 }

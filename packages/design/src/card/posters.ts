@@ -1,7 +1,7 @@
 import { cardLayers } from './card';
 import { CARD_SIZE, type CardFace } from './face';
 import { GRADE_LOOKS, STAGE } from './looks';
-import { cardOutline } from './rim';
+import { cardOutline, RIM } from './rim';
 import { circle, frame } from './shapes';
 import { drawing, fill, stroke, transformed, type Circle, type Defs, type Size } from './svg';
 import { lettering, type Setting } from './text/lettering';
@@ -28,12 +28,15 @@ function stage(defs: Defs, { grade }: CardFace, size: Size, light: Circle) {
 function heldCard(defs: Defs, face: CardFace, { x, y }: Circle, scale: number) {
   const { width, height } = CARD_SIZE;
   const { shade, color } = GRADE_LOOKS[face.grade];
-  const back = fill(cardOutline(14), shade) + stroke(cardOutline(14), color, 2, 0.6);
+  const centred = `translate(${-width / 2} ${-height / 2})`;
+  const back = fill(cardOutline(0), shade) + stroke(cardOutline(RIM), color, 2, 0.6);
+  const fanned = (side: number) =>
+    transformed(`translate(${side * 58} 6) rotate(${side * 6}) scale(0.9) ${centred}`, back);
   return transformed(
-    `translate(${x} ${y}) scale(${scale}) translate(${-width / 2} ${-height / 2})`,
-    ...[-6, 6].map(degrees => transformed(`rotate(${degrees} ${width / 2} ${height})`, back)),
-    stroke(cardOutline(0), '#000000', 12, 0.3),
-    ...cardLayers(defs, face),
+    `translate(${x} ${y}) scale(${scale})`,
+    fanned(-1),
+    fanned(1),
+    transformed(centred, stroke(cardOutline(0), '#000000', 12, 0.3), ...cardLayers(defs, face)),
   );
 }
 
