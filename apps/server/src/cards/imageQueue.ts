@@ -1,7 +1,7 @@
 import { Refusal } from '@hansojeol/study';
 import { Semaphore } from 'es-toolkit';
 
-// Image work runs on Node's four pool threads, which files, gzip and DNS need too.
+// Each job takes a whole core, and other requests need theirs.
 const AT_ONCE = 2;
 export const MAX_IMAGE_JOBS = 64;
 

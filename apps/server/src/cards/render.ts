@@ -12,15 +12,18 @@ import {
   type CardImageName,
 } from '@hansojeol/design/card';
 import { fontPath } from '../pages/fonts';
+import { rasterise } from './rasterise';
 
 /** Bytes rather than addresses, so that rendering has nothing to fetch. */
 type Face = Omit<CardFace, 'artwork' | 'signature'> & { artwork?: Buffer; signature?: Buffer };
+
+type Format = keyof typeof ENCODINGS;
 
 interface Rendition {
   svg(face: CardFace): string;
   width: number;
   cardScale: number;
-  format: keyof typeof ENCODINGS;
+  format: Format;
 }
 
 const PAGE_SCALE = 1.4;
@@ -44,33 +47,37 @@ export const RENDITIONS: Record<CardImageName, Rendition> = {
 // sharp scales an image many times faster than resvg, which then has only to copy its pixels.
 const NEAREST_PIXEL = 1;
 
-export async function renderCard(name: CardImageName, face: Face): Promise<Buffer<ArrayBuffer>> {
-  const [{ default: sharp }, { renderAsync }] = await Promise.all([
-    import('sharp'),
-    import('@resvg/resvg-js'),
-  ]);
-  const { svg, width, cardScale, format } = RENDITIONS[name];
+async function encode(image: Buffer, format: Format, side?: number) {
+  const { default: sharp } = await import('sharp');
+  return Buffer.from(
+    await sharp(image).resize(side).toFormat(format, ENCODINGS[format]).toBuffer(),
+  );
+}
 
-  async function embed(part: 'artwork' | 'signature', type: Rendition['format']) {
+async function withImagesEmbedded(face: Face, cardScale: number): Promise<CardFace> {
+  async function embed(part: 'artwork' | 'signature', format: Format) {
     if (!face[part]) return null;
-    const scaled = await sharp(face[part])
-      .resize(Math.round(imageSides(face.kind)[part] * cardScale))
-      .toFormat(type, ENCODINGS[type])
-      .toBuffer();
-    return `data:image/${type};base64,${scaled.toString('base64')}`;
+    const scaled = await encode(
+      face[part],
+      format,
+      Math.round(imageSides(face.kind)[part] * cardScale),
+    );
+    return `data:image/${format};base64,${scaled.toString('base64')}`;
   }
-
   const [artwork, signature] = await Promise.all([
     embed('artwork', 'jpeg'),
     embed('signature', 'png'),
   ]);
-  const { pixels, height } = await renderAsync(svg({ ...face, artwork, signature }), {
+  return { ...face, artwork, signature };
+}
+
+export async function renderCard(name: CardImageName, face: Face): Promise<Buffer<ArrayBuffer>> {
+  const { svg, width, cardScale, format } = RENDITIONS[name];
+  const png = await rasterise(withImagesEmbedded(face, cardScale).then(svg), {
     font: { loadSystemFonts: false, fontFiles: CARD_FONTS.map(fontPath) },
     fitTo: { mode: 'width', value: width },
     background: STAGE.background,
     imageRendering: NEAREST_PIXEL,
   });
-  // resvg's own encoder would run on the main thread.
-  const image = sharp(pixels, { raw: { width, height, channels: 4 } }).removeAlpha();
-  return Buffer.from(await image.toFormat(format, ENCODINGS[format]).toBuffer());
+  return format === 'png' ? png : encode(png, format);
 }
