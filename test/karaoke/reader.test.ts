@@ -25,6 +25,8 @@ test.each([
   ['a byte order mark', `\ufeff${CSV}`],
   ['CP949', iconv.encode(CSV, 'cp949')],
   ["Excel's Unicode text", iconv.encode(table('\t'), 'utf-16')],
+  ['more empty rows than the limit', CSV + ',\n'.repeat(200_001)],
+  ['an unusual date header', CSV.replace('등록일', '신곡 수록 일자')],
   ['decomposed text', CSV.normalize('NFD')],
   ['semicolons under a sep= line', `sep=;\r\n${table(';')}`],
   [
@@ -96,6 +98,18 @@ test('names that a spreadsheet or JSON holds as numbers or truth values are text
   );
 });
 
+test('a month that Excel made a number or a date still takes its day from --date', async () => {
+  const months = [2026.1, new Date('2026-10-01')].map((month, i) => [
+    79_001 + i,
+    '朝',
+    '楽団',
+    month,
+  ]);
+  const file = workbook({ 신곡: [['곡번호', '곡명', '아티스트', '출시월'], ...months] });
+  const rows = await read(file, { chain: 'ky', date: '2026-10-20' });
+  expect(rows.map(row => row[3])).toEqual(['2026-10-20', '2026-10-20']);
+});
+
 test('pasted text keeps its quotation marks', async () => {
   const titles = ['朝 ("架空鉄道"ED)', '"朝"の歌', '朝 (ドラマ"甲","乙")'];
   const pasted = titles.map((title, i) => `5900${i}\t${title}\t楽団`);
@@ -146,6 +160,7 @@ test.each([
   ['no number column', '곡명,가수,등록일\n朝,楽団,2026-05-07', /곡번호 열이 없어요/],
   ['only a rank column', '번호,곡명,가수\n1,朝,楽団\n2,夜,楽団', /순번/],
   ['an empty cell', `${CSV}\n59003,,楽団,2026-05-07`, /^5행: 곡명/],
+  ['a cell left out', `${CSV}59003,楽団,2026-05-07`, /^4행: 가수 칸에 날짜/],
   ['a title alone', `${CSV},夜,,`, /^4행: 곡번호/],
   ['a number that is none', `${CSV}미정,夜,楽団,2026-05-07`, /^4행: 곡번호\('미정'\)/],
   ['an impossible date', CSV.replace('04-21', '02-30'), /^3행: 날짜\('2026-02-30'\)/],

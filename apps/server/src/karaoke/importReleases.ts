@@ -1,6 +1,6 @@
 import { field, type Chain } from '@hansojeol/study';
 import { and, eq, sql } from 'drizzle-orm';
-import { chunk, partition, pick, uniq } from 'es-toolkit';
+import { chunk, partition, pick, sortBy, uniq } from 'es-toolkit';
 import { lockCatalogue, raiseRevisions } from '../catalog/saveSong';
 import { noSuchSong } from '../catalog/songs';
 import { artists, songs } from '../catalog/tables';
@@ -58,7 +58,8 @@ async function linkToSongs(tx: Queries, rows: PreviewRow[], decisions: Decisions
   const isNews = (row: LinkedRow) => row.status !== 'unchanged' || row.songId !== row.song?.id;
   const toNew = (await withNewSongs(tx, songless)).filter(isNews);
   return {
-    written: [...toOlder.filter(isNews), ...toNew],
+    // Together, an artist's rows need that name read only once.
+    written: sortBy([...toOlder.filter(isNews), ...toNew], ['artist']),
     newSongIds: new Set(toNew.map(row => row.songId)),
   };
 }

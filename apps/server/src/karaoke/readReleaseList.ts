@@ -6,7 +6,7 @@ import {
   mayCountRows,
   missingColumns,
 } from './list/columns';
-import { dateReader } from './list/dates';
+import { asMonth, dateReader } from './list/dates';
 import {
   hasLostLetters,
   isRemark,
@@ -57,7 +57,11 @@ function requiredColumns({ sheet, header, body }: Section, chain: Chain) {
 
 function readSection({ sheet, isLossy, header, body }: Section, { chain, date }: ListOptions) {
   const columns = requiredColumns({ sheet, header, body }, chain);
-  const dateCell = (cells: Cell[]) => cells[columns.date ?? -1] ?? '';
+  const givesMonths = /월$|month/i.test(textIn(header.cells, columns.date));
+  function dateCell(cells: Cell[]) {
+    const cell = cells[columns.date ?? -1] ?? '';
+    return givesMonths && date ? asMonth(cell) : cell;
+  }
   const dateColumn = body.map(({ cells }) => dateCell(cells));
   const readDate = dateReader(dateColumn, date);
   const mayLackNumber = listsBothChains(header.cells);

@@ -44,6 +44,7 @@ function verdictOf(row: ListedSong, isJapaneseArtist: boolean): Verdict {
   if (isJapaneseArtist || KANA.test(row.writers)) return 'japanese';
   if (CHINESE.test(everything)) return 'notJapanese';
   if (JAPANESE_KANJI.test(title + artist) || JAPANESE_NAME.test(artist)) return 'japanese';
+  if (HAN.test(tieIn) && /(?:OP|ED)$/.test(tieIn)) return 'japanese';
   if (HAN.test(title) && KANA.test(everything)) return 'japanese';
   return 'doubtful';
 }

@@ -1,4 +1,5 @@
 import { crc32 } from 'node:zlib';
+import { range, uniq } from 'es-toolkit';
 import type { Keys, SongKeys } from './keys';
 
 /** Grams that one song must all have. They are hashed, so whatever they find is checked again. */
@@ -27,61 +28,71 @@ export const publishedFirst = (probes: Probe[]) => [
 export const beatsOf = (key: string): string[] =>
   key.match(/[ㄱ-ㅎ][ㅏ-ㅣ]|[GDBJSNMRHYW][AIUEO]|./gu) ?? [];
 
-const pairsIn = (side: Side, beats: string[]) =>
-  beats.slice(1).map((beat, index) => gram(side, `${beats[index]} ${beat}`));
-
-/** One sound or one consonant is in nearly every song, so it is looked for only at the start. */
-const standsAlone = (beat: string) => !/^(?:[A-Z]+|[ㄱ-ㅎ])$/.test(beat);
-
 const wholeGram = (side: Side, key: string) => gram(side, START + key + END);
 
 export const skeletonGram = (side: Side, skeleton: string) => gram(side, END + skeleton);
 
-export function gramsOf({ title, artist, note }: SongKeys): number[] {
-  const grams = new Set<number>();
-  function add(side: Side, { parts, skeletons }: Keys) {
-    for (const skeleton of skeletons) grams.add(skeletonGram(side, skeleton));
-    for (const key of parts) {
-      grams.add(wholeGram(side, key));
-      let previous = START;
-      for (const beat of [...beatsOf(key), END]) {
-        grams.add(gram(side, `${previous} ${beat}`));
-        // For a query that stops at the consonant of its last syllable.
-        if (beat.length > 1) grams.add(gram(side, `${previous} ${beat.charAt(0)}`));
-        if (beat !== END && standsAlone(beat)) grams.add(gram(side, beat));
-        previous = beat;
-      }
+const GRAM_BEATS = 3;
+
+/** One sound or two initials are in most songs, so they are looked for only at a name's start. */
+const TOO_COMMON = /^(?:[GDBJSNMRHYW]?[AIUEO]?[GDBJSNMRHYW]?|X|[ㄱ-ㅎ]{1,2})$/;
+
+/** Every run of up to three beats, and also how the key starts and how it ends. */
+function piecesOf(key: string): string[] {
+  const beats = beatsOf(key);
+  const pieces = [1, 2].map(length => beats.slice(-length).join('') + END);
+  // Letter by letter, for a query that stops inside a syllable.
+  let opening = START;
+  for (const letter of beats.slice(0, GRAM_BEATS).join('')) pieces.push((opening += letter));
+  for (const from of beats.keys()) {
+    let run = '';
+    for (const beat of beats.slice(from, from + GRAM_BEATS)) {
+      if (!TOO_COMMON.test((run += beat))) pieces.push(run);
     }
   }
-  add('title', title);
-  add('rest', artist);
-  add('rest', note);
-  return [...grams];
+  return pieces;
 }
 
-/** More grams than these would cost time and narrow nothing. */
-const MOST_GRAMS = 12;
+export function gramsOf({ title, artist, note }: SongKeys): number[] {
+  const gramsOn = (side: Side, { parts, skeletons }: Keys) => [
+    ...parts.map(key => wholeGram(side, key)),
+    ...uniq(parts.flatMap(piecesOf)).map(piece => gram(side, piece)),
+    ...skeletons.map(skeleton => skeletonGram(side, skeleton)),
+  ];
+  return [...gramsOn('title', title), ...gramsOn('rest', artist), ...gramsOn('rest', note)];
+}
 
-const trimmed = (grams: Probe) =>
-  grams.toSpliced(MOST_GRAMS / 2, Math.max(0, grams.length - MOST_GRAMS));
+/** Taken from the far end, which the opening gram says nothing of. More would narrow nothing. */
+function runsIn(side: Side, beats: string[]): Probe {
+  const ends = range(beats.length, GRAM_BEATS - 1, -2).slice(0, 4);
+  return ends.map(end => gram(side, beats.slice(end - GRAM_BEATS, end).join('')));
+}
+
+/** A last consonant may be a final or the start of the next syllable, so no run can include it. */
+const settledBeats = (key: string) =>
+  beatsOf(key.replace(/(?<=[A-Zㅏ-ㅣ])[GDBJSNMRHYWㄱ-ㅎ]+$/, ''));
 
 export function probeFor(side: Side, extent: Extent, key: string): Probe {
   if (extent === 'whole') return [wholeGram(side, key)];
-  const beats = beatsOf(key);
-  if (extent === 'part' && beats.length > 1) return trimmed(pairsIn(side, beats));
-  if (extent === 'part' && standsAlone(key)) return [gram(side, key)];
-  return trimmed(pairsIn(side, [START, ...beats]));
+  const beats = settledBeats(key);
+  const head = beats.slice(0, GRAM_BEATS).join('');
+  const isAnywhere = extent === 'part' && !TOO_COMMON.test(head);
+  const first = isAnywhere ? head : START + beatsOf(key).slice(0, GRAM_BEATS).join('');
+  return [gram(side, first), ...runsIn(side, beats.slice(1))];
 }
 
 /** Each leaves out another stretch of the key, where the mistake may be. */
 export function probesAround(side: Side, key: string): Probe[] {
   const beats = beatsOf(key);
-  const pairs = pairsIn(side, [START, ...beats, END]);
-  const width = Math.ceil(beats.length * 0.3);
-  const step = Math.max(1, width - 1);
-  const probes: Probe[] = [];
-  for (let from = 0; from + width < beats.length + step; from += step) {
-    probes.push(trimmed(pairs.toSpliced(Math.min(from, beats.length - width), width + 1)));
-  }
-  return probes;
+  const widest = Math.ceil(beats.length * 0.3);
+  // Little is left of a short key, so a single slip gets narrower probes of its own.
+  const gaps = (widest === 2 ? [1, 2] : [widest]).flatMap(width => {
+    const last = beats.length - width;
+    return [...range(0, last, Math.max(1, width - 1)), last].map(from => ({ from, width }));
+  });
+  return gaps.map(({ from, width }) => {
+    const [before, after] = [beats.slice(0, from).join(''), beats.slice(from + width)];
+    const ending = after.length > 0 ? [gram(side, after.slice(-2).join('') + END)] : [];
+    return [...(before ? probeFor(side, 'start', before) : []), ...runsIn(side, after), ...ending];
+  });
 }

@@ -46,57 +46,52 @@ function rankIn({ parts, spelled }: Keys, query: Query): number {
 const rankInRest = ({ artist, note }: SongKeys, query: Query) =>
   Math.min(rankIn(artist, query) + FIELD_RANK.artist, rankIn(note, query) + FIELD_RANK.note);
 
+const probesOf = ({ forms }: Query, side: Side, extent: Extent) =>
+  forms
+    .filter(form => !(form.isGuess && extent === 'whole'))
+    .map(form => probeFor(side, extent, form.key));
+
 /** The query is a title, an artist, a tie-in or a number, or part of one. */
 function asOneName(text: string): Lookup {
   const query = parseQuery(text);
-  const probesOf = (extent: Extent, side: Side) =>
-    query.forms.map(({ key }) => probeFor(side, extent, key));
   return {
     probes: EXTENTS.flatMap(extent =>
-      SIDES.flatMap(side => publishedFirst(probesOf(extent, side))),
+      SIDES.flatMap(side => publishedFirst(probesOf(query, side, extent))),
     ),
     rank: keys => Math.min(rankIn(keys.title, query), rankInRest(keys, query)),
   };
 }
 
-const MOST_CUTS = 16;
-
-/** Between words or, where there is no space, between any two characters. */
-function halvesOf(text: string): [string, string][] {
-  const pieces = /\s/.test(text) ? text.split(/(?<=\s)(?=\S)/) : [...text];
-  const isName = (half: string) =>
-    /\p{sc=Han}|[\p{L}\p{N}].*[\p{L}\p{N}]/u.test(half) || /\s/.test(text);
-  const spare = Math.max(0, Math.floor((pieces.length - MOST_CUTS) / 2));
-  return range(1 + spare, pieces.length - spare)
-    .map((cut): [string, string] => [pieces.slice(0, cut).join(''), pieces.slice(cut).join('')])
-    .filter(halves => halves.every(isName));
-}
+const MOST_CUTS = 30;
 
 /** The query is a title with its artist or tie-in, in either order. */
 function asTwoNames(text: string): Lookup {
-  const pairs = halvesOf(text).flatMap(([first, second]) => {
-    const [a, b] = [parseQuery(first), parseQuery(second)];
-    return [
-      { title: a, rest: b },
-      { title: b, rest: a },
-    ];
-  });
-  // Every name in kana or Hangul is also indexed by its sound, which halves the probes.
-  const probesOf = (side: Side, { forms }: Query) =>
-    forms
-      .filter(({ key }) => forms.length === 1 || !/^[ぁ-ゖㄱ-ㅣ]*[ぁ-ゖㅏ-ㅣ][ㄱ-ㅎ]*$/.test(key))
-      .map(({ key }) => probeFor(side, 'part', key));
+  const isSpaced = /\s/.test(text);
+  const pieces = isSpaced ? text.split(/(?<=\s)(?=\S)/) : [...text];
+  const cuts = range(1, Math.min(pieces.length, MOST_CUTS)).map(cut => ({
+    first: parseQuery(pieces.slice(0, cut).join('')),
+    second: parseQuery(pieces.slice(cut).join('')),
+  }));
+  // With no space to show where the second name starts, the first must be complete.
+  const probesWith = (firstSide: Side, secondSide: Side) =>
+    cuts.flatMap(({ first, second }) => {
+      const seconds = probesOf(second, secondSide, isSpaced ? 'part' : 'start');
+      const firsts = probesOf(first, firstSide, isSpaced ? 'part' : 'whole');
+      return firsts.flatMap(probe =>
+        seconds.map(other => [...probe, ...(isSpaced ? other : other.slice(0, 1))]),
+      );
+    });
+  const probes = [...probesWith('title', 'rest'), ...probesWith('rest', 'title')];
+  const rankAs = (keys: SongKeys, title: Query, rest: Query) =>
+    rankIn(keys.title, title) + rankInRest(keys, rest);
   return {
-    probes: publishedFirst(
-      pairs.flatMap(({ title, rest }) =>
-        probesOf('title', title).flatMap(probe =>
-          probesOf('rest', rest).map(other => [...probe, ...other]),
-        ),
-      ),
-    ),
+    probes: isSpaced && cuts.length <= 2 ? publishedFirst(probes) : probes,
     rank: keys =>
       Math.min(
-        ...pairs.map(({ title, rest }) => rankIn(keys.title, title) + rankInRest(keys, rest)),
+        ...cuts.flatMap(({ first, second }) => [
+          rankAs(keys, first, second),
+          rankAs(keys, second, first),
+        ]),
       ),
   };
 }

@@ -9,7 +9,7 @@ import { searchEntries } from './tables';
 
 const MOST_RESULTS = 30;
 const HITS_PER_PROBE = sql.raw('40');
-const MOST_HITS = sql.raw('200');
+const MOST_HITS = sql.raw('160');
 
 /**
  * The probes run in order until there are hits enough, so a common query costs no more than a

@@ -38,6 +38,8 @@ const BRANDS: Record<Chain, RegExp> = {
   tj: /(?<![a-z])(?:tj(?:media|미디어)?|taejin|chaina)|태진/,
   ky: /(?<![a-z])(?:ky|kumyoung|chainb)|금영/,
 };
+const SOME_DATE =
+  /(?:일자|날짜|월일|date|(?:등록|수록|출시|발매|공개|배포|입고|업로드|신곡)[일월])$|^(?:updated|created)/;
 const LONGEST_HEADER = 60;
 
 const bare = (text: string) => text.normalize('NFKC').toLowerCase().replace(/\P{L}/gu, '');
@@ -56,7 +58,9 @@ function meaningOf(header: Cell): { column: Column; doubt: number; chain?: Chain
   const names = [header, ...header.split(/[(（[/]/)].map(unbranded);
   const known = names.map(name => KNOWN.get(name)).find(Boolean);
   const holdsNumbers = chain && (names[0] === '' || known?.column === 'chainSongNo');
-  return holdsNumbers ? { column: 'chainSongNo', doubt: -1, chain } : known;
+  if (holdsNumbers) return { column: 'chainSongNo', doubt: -1, chain };
+  const isDate = known ? known.column === 'date' : names.some(name => SOME_DATE.test(name));
+  return isDate ? { column: 'date', doubt: known?.doubt ?? KNOWN.size, chain } : known;
 }
 
 /** How many of the number, the title and the artist a row names. A header names two or more. */

@@ -31,6 +31,9 @@ const spellingOf = (cell: Cell) =>
     ? (cell.toJSON()?.slice(0, 10) ?? '?')
     : cell.slice(0, LONGEST_DATE).normalize('NFKC').toLowerCase();
 
+/** Excel turns a typed 2026-11 into the first of the month. */
+export const asMonth = (cell: Cell) => spellingOf(cell).replace(/^(\d{4}-\d\d)-01$/, '$1');
+
 const fullYear = (year: string) => (year.length === 2 ? (year < '80' ? '20' : '19') + year : year);
 
 const joined = (year = '', ...rest: string[]) =>

@@ -1,6 +1,6 @@
 import { Refusal } from '@hansojeol/study';
 import { CsvError, parse } from 'csv-parse/sync';
-import { maxBy } from 'es-toolkit';
+import { maxBy, trimEnd } from 'es-toolkit';
 import { headerScore } from './columns';
 import { tidyCell, type Sheet } from './sheet';
 
@@ -41,7 +41,9 @@ function recordsOf(text: string, delimiter: string, mostRows: number): string[][
 
 export function delimitedSheet(text: string, mostRows: number): Sheet {
   const delimiter = delimiterOf(text);
-  const rows = recordsOf(text, delimiter, mostRows).map((record, index) => {
+  // Excel saves every row that was ever formatted, which can be a million empty ones.
+  const filled = trimEnd(text, [delimiter, '\r', '\n']);
+  const rows = recordsOf(filled, delimiter, mostRows).map((record, index) => {
     // A stray quotation mark that a later one closes makes one cell of the rows between them.
     const holdsRows = (cell: string) =>
       /[\r\n]/.test(cell) &&

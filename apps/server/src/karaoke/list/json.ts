@@ -25,11 +25,16 @@ function textOf(value: unknown): string {
 }
 
 function parseJson(text: string): unknown {
+  // One object to a line, as `karaoke check` prints them, is a list too.
+  const list = `[${text.replace(/\}(?=[ \r]*\n\s*\{)/g, '},')}]`;
   try {
-    // One object to a line, as `karaoke check` prints them, is a list too. Numbers stay as written.
-    return parse(`[${text.replace(/\}[ \r]*\n\s*\{/g, '},{')}]`, null, digits => digits);
+    return parse(list, null, digitsAsWritten => digitsAsWritten);
   } catch (cause) {
-    throw new Refusal('invalid', 'JSON이 중간에 끊겼거나 문법에 맞지 않아요.', { cause });
+    const position = Number(/position (\d+)$/.exec(String(cause))?.[1] ?? 0);
+    const line = list.slice(0, position).split('\n').length;
+    throw new Refusal('invalid', `JSON이 ${line}번째 줄에서 끊겼거나 문법에 맞지 않아요.`, {
+      cause,
+    });
   }
 }
 

@@ -78,6 +78,9 @@ export function readSong(cells: Cell[], columns: Columns): ListedSong {
       `곡번호(${quoted(text('chainSongNo'))})가 여덟 자리 이하의 숫자가 아니에요.`,
     );
   }
+  if (/^\d{4}[-./] ?\d/.test(text('artist'))) {
+    throw new RowFault('가수 칸에 날짜가 들어 있으니 빠진 칸이 없는지 확인해 주세요.');
+  }
   return {
     chainSongNo,
     title: required('title'),

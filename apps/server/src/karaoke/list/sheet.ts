@@ -1,3 +1,5 @@
+import { stripVTControlCharacters } from 'node:util';
+
 /** Only a workbook has date cells. */
 export type Cell = string | Date;
 
@@ -16,9 +18,9 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** One line of NFC text, without the invisible marks that come along from web pages. */
+/** One line of NFC text, without the invisible marks that come along with a paste. */
 export const tidyCell = (text: string) =>
-  text
+  stripVTControlCharacters(text)
     .replace(/[\t\n\r\u00a0]+/g, ' ')
     .replace(/(?!\u200d)[\p{Cc}\p{Cf}]/gu, '')
     .trim()
