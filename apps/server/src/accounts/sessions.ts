@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Refusal, type Session } from '@hansojeol/study';
-import { and, eq, isNotNull, lt, or } from 'drizzle-orm';
+import { and, eq, isNotNull, lt, or, sql } from 'drizzle-orm';
+import { prepared } from '../database/prepared';
 import { plainHash } from '../hashes';
 import type { Services } from '../services';
 import { sessions, users } from './tables';
@@ -28,13 +29,17 @@ export async function openSession({ db, now }: Needs, identity: Identity): Promi
   return { token, user: presentUser(user) };
 }
 
-/** Whose token this is. Use keeps a session alive, at the cost of one write a day. */
-export async function resumeSession({ db, now }: Needs, token: string): Promise<UserRow> {
-  const [session] = await db
+const selectSession = prepared('session', db =>
+  db
     .select({ expiresAt: sessions.expiresAt, user: users })
     .from(sessions)
     .leftJoin(users, eq(users.id, sessions.userId))
-    .where(hasToken(token));
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+/** Whose token this is. Use keeps a session alive, at the cost of one write a day. */
+export async function resumeSession({ db, now }: Needs, token: string): Promise<UserRow> {
+  const [session] = await selectSession(db).execute({ tokenHash: plainHash(token) });
   if (session && !session.user) throw accountDeleted();
   const remainingMs = (session?.expiresAt.getTime() ?? 0) - now();
   if (!session?.user || remainingMs <= 0)

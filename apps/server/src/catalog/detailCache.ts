@@ -1,43 +1,50 @@
-import { promisify } from 'node:util';
-import { constants, gzip } from 'node:zlib';
 import { field } from '@hansojeol/study';
 import { eq, sql } from 'drizzle-orm';
+import { noop } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connect';
+import { prepared } from '../database/prepared';
+import { ENCODERS, type Bytes, type Encoding } from '../http/encodings';
 import { noSuchSong, songDetail } from './songs';
 import { songs } from './tables';
 
 const CACHE_BYTES = 24_000_000;
 
-async function encode(db: Database, id: string) {
-  const detail = await songDetail(db, id);
-  const json = Buffer.from(JSON.stringify(detail));
-  const gzipped = await promisify(gzip)(json, { level: constants.Z_BEST_COMPRESSION });
-  return { revision: detail.revision, json, gzipped };
-}
-
-/**
- * Song details, ready to send. Every request checks the revision, so a change made through
- * any process is seen at once.
- */
-export function createDetailCache(db: Database) {
-  const cache = new LRUCache<string, Awaited<ReturnType<typeof encode>>>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ json, gzipped }) => json.length + gzipped.length,
-  });
-  const currentRevision = db
+const selectRevision = prepared('song_revision', db =>
+  db
     .select({ revision: songs.revision })
     .from(songs)
-    .where(eq(songs.id, sql.placeholder('id')))
-    .prepare('song_revision');
+    .where(eq(songs.id, sql.placeholder('id'))),
+);
 
-  return async (id: string) => {
-    const [song] = field.ID_PATTERN.test(id) ? await currentRevision.execute({ id }) : [];
-    if (!song) throw noSuchSong();
-    const cached = cache.get(id);
-    if (cached?.revision === song.revision) return cached;
-    const fresh = await encode(db, id);
-    cache.set(id, fresh);
-    return fresh;
+/** Asked on every request, so that a change made through any process is seen at once. */
+export async function currentRevision(db: Database, id: string) {
+  const [song] = field.ID_PATTERN.test(id) ? await selectRevision(db).execute({ id }) : [];
+  if (!song) throw noSuchSong();
+  return song.revision;
+}
+
+/** Song details, ready to send. Callers at one time share the work of encoding one. */
+export function createDetailCache(db: Database) {
+  const cache = new LRUCache<string, Bytes, { id: string; encoding: Encoding }>({
+    maxSize: CACHE_BYTES,
+    sizeCalculation: bytes => bytes.length,
+    ignoreFetchAbort: true,
+    fetchMethod: async (_key, _stale, { context: { id, encoding } }) =>
+      ENCODERS[encoding](JSON.stringify(await songDetail(db, id))),
+  });
+
+  return async (id: string, revision: number, accepted: string[]) => {
+    const keyOf = (encoding: Encoding) => `${id} ${revision} ${encoding}`;
+    const encodedAs = async (encoding: Encoding) => ({
+      encoding,
+      bytes: await cache.forceFetch(keyOf(encoding), { context: { id, encoding } }),
+    });
+    if (accepted.includes('br')) {
+      if (cache.has(keyOf('br'))) return encodedAs('br');
+      // Brotli is a quarter smaller, but too slow to keep this caller waiting for.
+      encodedAs('br').catch(noop);
+    }
+    return encodedAs(accepted.includes('gzip') ? 'gzip' : 'identity');
   };
 }

@@ -2,10 +2,11 @@ import { field, MAX_REVISION_CHECK, querySchema, Refusal } from '@hansojeol/stud
 import { Hono } from 'hono';
 import { array } from 'yup';
 import { atMostBytes, jsonBody } from '../http/body';
+import { acceptedEncodings, jsonHeaders } from '../http/encodings';
 import { searchSongs } from '../search/search';
 import type { Services } from '../services';
 import { findArtwork } from './artwork';
-import { createDetailCache } from './detailCache';
+import { createDetailCache, currentRevision } from './detailCache';
 import { newestSongs, songRevisions } from './songs';
 
 const revisionCheck = field.exactly({ ids: array(field.id()).required().max(MAX_REVISION_CHECK) });
@@ -20,19 +21,18 @@ export function catalogRoutes({ db }: Services) {
     })
     .get('/v1/new-songs', async c => c.json({ songs: await newestSongs(db) }))
     .get('/v1/songs/:id', async c => {
-      const { revision, json, gzipped } = await encodedDetail(c.req.param('id'));
-      const headers = {
-        'Content-Type': 'application/json; charset=utf-8',
+      const id = c.req.param('id');
+      const revision = await currentRevision(db, id);
+      const freshness = {
         'Cache-Control': 'no-cache',
         ETag: `W/"${revision}"`,
         Vary: 'Accept-Encoding',
       };
       if (c.req.header('If-None-Match')?.includes(`"${revision}"`)) {
-        return c.body(null, 304, headers);
+        return c.body(null, 304, freshness);
       }
-      return c.req.header('Accept-Encoding')?.includes('gzip')
-        ? c.body(gzipped, 200, { ...headers, 'Content-Encoding': 'gzip' })
-        : c.body(json, 200, headers);
+      const { bytes, encoding } = await encodedDetail(id, revision, acceptedEncodings(c));
+      return c.body(bytes, 200, { ...freshness, ...jsonHeaders(encoding) });
     })
     .post('/v1/songs/revisions', atMostBytes(64_000), jsonBody(revisionCheck), async c =>
       c.json({ revisions: await songRevisions(db, c.req.valid('json').ids) }),

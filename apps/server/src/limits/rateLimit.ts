@@ -1,6 +1,6 @@
 import { Refusal } from '@hansojeol/study';
 import { eq, sql } from 'drizzle-orm';
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Queries } from '../database/connect';
 import { databaseUnavailable } from '../database/failures';
 import { keyedHash } from '../hashes';
@@ -28,6 +28,18 @@ export class RateLimited extends Refusal {
   }
 }
 
+const optionsFor = ({ name, times, perMinutes }: RateLimit) => ({
+  keyPrefix: name,
+  points: times,
+  duration: perMinutes * 60,
+});
+
+function refuse(outcome: unknown): never {
+  throw outcome instanceof RateLimiterRes
+    ? new RateLimited(outcome.msBeforeNext)
+    : databaseUnavailable(outcome);
+}
+
 /** Counts one use by `who`, across all server processes, and refuses once the limit is spent. */
 export async function spend(
   { db, authSecret }: Pick<Services, 'db' | 'authSecret'>,
@@ -40,17 +52,17 @@ export async function spend(
     tableName: 'rate_limits',
     tableCreated: true,
     clearExpiredByTimeout: false,
-    keyPrefix: limit.name,
-    points: limit.times,
-    duration: limit.perMinutes * 60,
+    ...optionsFor(limit),
   });
   const key = keyedHash(authSecret, who);
-  await limiter.consume(key).catch((outcome: unknown) => {
-    throw outcome instanceof RateLimiterRes
-      ? new RateLimited(outcome.msBeforeNext)
-      : databaseUnavailable(outcome);
-  });
+  await limiter.consume(key).catch(refuse);
   return { refund: () => limiter.reward(key) };
+}
+
+/** For a limit that guards only the database's capacity, and so should not write to it. */
+export function limitPerProcess(limit: RateLimit) {
+  const limiter = new RateLimiterMemory(optionsFor(limit));
+  return (who: string) => limiter.consume(who).catch(refuse);
 }
 
 /** Removes the counts of `who` under every limit. Keys are `name:hash`. */

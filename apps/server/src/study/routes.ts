@@ -2,20 +2,24 @@ import { SYNC_LIMITS, syncRequestSchema } from '@hansojeol/study';
 import { Hono } from 'hono';
 import { signedIn } from '../accounts/signedIn';
 import { atMostBytes, jsonBody } from '../http/body';
-import { spend, type RateLimit } from '../limits/rateLimit';
+import { compressedJson } from '../http/encodings';
+import { limitPerProcess, type RateLimit } from '../limits/rateLimit';
 import type { Services } from '../services';
 import { sync } from './sync';
 
 const SYNCS: RateLimit = { name: 'syncs', times: 600, perMinutes: 1 };
 
-export const studyRoutes = (services: Services) =>
-  new Hono().post(
+export function studyRoutes(services: Services) {
+  const countSync = limitPerProcess(SYNCS);
+
+  return new Hono().post(
     '/v1/sync',
     signedIn(services),
     atMostBytes(SYNC_LIMITS.bytes),
     jsonBody(syncRequestSchema),
     async c => {
-      await spend(services, SYNCS, c.var.user.id);
-      return c.json(await sync(services, c.var.user.id, c.req.valid('json')));
+      await countSync(c.var.user.id);
+      return compressedJson(c, await sync(services, c.var.user.id, c.req.valid('json')));
     },
   );
+}

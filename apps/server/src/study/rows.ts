@@ -1,12 +1,20 @@
-import type { Row, RowKey, RowKind } from '@hansojeol/study';
+import { SYNC_LIMITS, type Row, type RowKey, type RowKind } from '@hansojeol/study';
 import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import { accountDeleted } from '../accounts/sessions';
 import { users } from '../accounts/tables';
 import type { Database, Queries } from '../database/connect';
-import { only } from '../database/only';
+import { prepared } from '../database/prepared';
 import { studyRows } from './tables';
 
 const { kind, id, value, version } = studyRows;
+const { placeholder } = sql;
+
+const isLearner = eq(users.id, placeholder('userId'));
+const isTheirs = eq(studyRows.userId, placeholder('userId'));
+
+const lockLearner = prepared('lock_learner', db =>
+  db.select({ rowVersion: users.rowVersion }).from(users).where(isLearner).for('no key update'),
+);
 
 /** One transaction at a time per learner, so that row versions appear in order. */
 export function withLearner<Result>(
@@ -15,11 +23,7 @@ export function withLearner<Result>(
   work: (tx: Queries, rowVersion: number) => Promise<Result>,
 ) {
   return db.transaction(async tx => {
-    const [learner] = await tx
-      .select({ rowVersion: users.rowVersion })
-      .from(users)
-      .where(eq(users.id, userId))
-      .for('no key update');
+    const [learner] = await lockLearner(tx).execute({ userId });
     if (!learner) throw accountDeleted();
     return work(tx, learner.rowVersion);
   });
@@ -33,43 +37,66 @@ export async function rowsOfKinds(db: Queries, userId: string, kinds: RowKind[])
   return rows as Row[];
 }
 
-export async function rowsByKey(db: Queries, userId: string, keys: RowKey[]) {
-  if (keys.length === 0) return [];
-  const kinds = sql.param(keys.map(key => key.kind));
-  const ids = sql.param(keys.map(key => key.id));
-  const isWanted = sql`(${kind}, ${id}) in (select * from unnest(${kinds}::text[], ${ids}::text[]))`;
-  const rows = await db
+// One lookup a key. A plain join, planned for the average learner, reads all of a veteran's rows.
+const selectByKey = prepared('rows_by_key', db => {
+  const found = db
     .select({ kind, id, value })
     .from(studyRows)
-    .where(and(eq(studyRows.userId, userId), isWanted));
-  return rows as Row[];
+    .where(and(isTheirs, eq(kind, sql`wanted.row_kind`), eq(id, sql`wanted.row_id`)))
+    .limit(1)
+    .as('found');
+  return db
+    .select({ kind: found.kind, id: found.id, value: found.value })
+    .from(
+      sql`unnest(${placeholder('kinds')}::text[], ${placeholder('ids')}::text[]) as wanted(row_kind, row_id)`,
+    )
+    .crossJoinLateral(found);
+});
+
+export async function rowsByKey(db: Queries, userId: string, keys: RowKey[]) {
+  if (keys.length === 0) return [];
+  const [kinds, ids] = [keys.map(key => key.kind), keys.map(key => key.id)];
+  return (await selectByKey(db).execute({ userId, kinds, ids })) as Row[];
 }
 
-export async function rowsChangedAfter(db: Queries, userId: string, cursor: number, most: number) {
-  const rows = await db
+const selectChanged = prepared('rows_changed', db =>
+  db
     .select({ row: { kind, id, value }, version })
     .from(studyRows)
-    .where(and(eq(studyRows.userId, userId), gt(version, cursor)))
+    .where(and(isTheirs, gt(version, placeholder('cursor'))))
     .orderBy(version)
-    .limit(most);
-  return rows as { row: Row; version: number }[];
+    .limit(SYNC_LIMITS.rows),
+);
+
+/** One page, oldest first. */
+export async function rowsChangedAfter(db: Queries, userId: string, cursor: number) {
+  return (await selectChanged(db).execute({ userId, cursor })) as { row: Row; version: number }[];
 }
 
-/** Call it inside `withLearner`. The learner's phones get the rows when they next sync. */
-export async function saveRows(tx: Queries, userId: string, rows: Row[]) {
-  if (rows.length === 0) return;
-  const { last } = await tx
-    .update(users)
-    .set({ rowVersion: sql`${users.rowVersion} + ${rows.length}` })
-    .where(eq(users.id, userId))
-    .returning({ last: users.rowVersion })
-    .then(only);
-  const first = last - rows.length + 1;
-  await tx
+const upsertRows = prepared('save_rows', db => {
+  const count = placeholder('count');
+  const learner = db.$with('learner').as(
+    db
+      .update(users)
+      .set({ rowVersion: sql`${users.rowVersion} + ${count}` })
+      .where(isLearner)
+      .returning({ id: users.id, rowVersion: users.rowVersion }),
+  );
+  return db
+    .with(learner)
     .insert(studyRows)
-    .values(rows.map((row, index) => ({ ...row, userId, version: first + index })))
+    .select(
+      sql`select ${learner.id}, item->>'kind', item->>'id', item->'value', ${learner.rowVersion} - ${count} + place
+        from ${learner}, jsonb_array_elements(${placeholder('rows')}) with ordinality as given(item, place)`,
+    )
     .onConflictDoUpdate({
       target: [studyRows.userId, kind, id],
       set: { value: sql`excluded.value`, version: sql`excluded.version` },
     });
+});
+
+/** Call it inside `withLearner`. The learner's phones get the rows when they next sync. */
+export async function saveRows(tx: Queries, userId: string, rows: Row[]) {
+  if (rows.length === 0) return;
+  await upsertRows(tx).execute({ userId, rows: JSON.stringify(rows), count: rows.length });
 }

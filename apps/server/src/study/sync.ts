@@ -4,7 +4,6 @@ import {
   putRow,
   Refusal,
   rowsTouchedBy,
-  SYNC_LIMITS,
   tablesOf,
   type Row,
   type RowKey,
@@ -14,11 +13,10 @@ import {
 } from '@hansojeol/study';
 import { uniqBy } from 'es-toolkit';
 import { shareNewCards } from '../cards/shares';
-import type { Queries } from '../database/connect';
 import type { Services } from '../services';
+import { appendEvents } from './events';
 import { rowsByKey, rowsChangedAfter, saveRows, withLearner } from './rows';
 import { withoutWithdrawnLines } from './sourceLines';
-import { studyEvents } from './tables';
 
 /** The last of each row, where several share a key. */
 const latest = <Keyed extends RowKey>(rows: Keyed[]) => [
@@ -39,18 +37,6 @@ function sortOut(batch: SyncRequest['events']) {
   return { events, rejected };
 }
 
-/** Stores the events and returns those seen for the first time. */
-async function append(tx: Queries, userId: string, events: StudyEvent[]) {
-  if (events.length === 0) return [];
-  const inserted = await tx
-    .insert(studyEvents)
-    .values(events.map(event => ({ userId, id: event.id, event })))
-    .onConflictDoNothing()
-    .returning({ id: studyEvents.id });
-  const freshIds = new Set(inserted.map(({ id }) => id));
-  return events.filter(event => freshIds.has(event.id));
-}
-
 function rowsChangedBy(events: StudyEvent[], before: Row[]): Row[] {
   const tables = tablesOf(before);
   const changes = events.flatMap(event => {
@@ -68,24 +54,25 @@ export function sync(
 ): Promise<SyncResponse> {
   const { events, rejected } = sortOut(request.events);
   return withLearner(db, userId, async (tx, rowVersion) => {
-    const fresh = await append(tx, userId, await withoutWithdrawnLines(tx, events));
-    const touched = await rowsByKey(tx, userId, latest(events.flatMap(rowsTouchedBy)));
+    // A cursor that this database never gave out starts its phone over.
+    const cursor = request.cursor > rowVersion ? 0 : request.cursor;
+    const [fresh, touched, missed] = await Promise.all([
+      appendEvents(tx, userId, await withoutWithdrawnLines(tx, events)),
+      rowsByKey(tx, userId, latest(events.flatMap(rowsTouchedBy))),
+      cursor < rowVersion ? rowsChangedAfter(tx, userId, cursor) : [],
+    ]);
     const folded = rowsChangedBy(fresh, touched);
     const changed = [...folded, ...(await shareNewCards(tx, userId, folded))];
     await saveRows(tx, userId, changed);
 
-    // A cursor from the future means that the database was restored: start that phone over.
-    const cursor = request.cursor > rowVersion ? 0 : request.cursor;
-    const missed =
-      cursor < rowVersion ? await rowsChangedAfter(tx, userId, cursor, SYNC_LIMITS.rows) : [];
-    const newest = rowVersion + changed.length;
-    const reached = missed.at(-1)?.version ?? newest;
+    const reached = missed.at(-1)?.version ?? rowVersion;
+    const more = reached < rowVersion;
     return {
       accepted: events.map(event => event.id),
       rejected,
-      rows: latest([...touched, ...changed, ...missed.map(({ row }) => row)]),
-      cursor: reached,
-      more: reached < newest,
+      rows: latest([...missed.map(({ row }) => row), ...touched, ...changed]),
+      cursor: more ? reached : rowVersion + changed.length,
+      more,
       serverTime: now(),
     };
   });
