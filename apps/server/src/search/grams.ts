@@ -6,7 +6,8 @@ import type { Keys, SongKeys } from './keys';
 export type Probe = number[];
 
 /** The index tells a song's title from the rest: its artist and its notes. */
-export type Side = 'title' | 'rest';
+export const SIDES = ['title', 'rest'] as const;
+export type Side = (typeof SIDES)[number];
 
 export type Extent = 'whole' | 'start' | 'part';
 
@@ -35,7 +36,7 @@ export const skeletonGram = (side: Side, skeleton: string) => gram(side, END + s
 const GRAM_BEATS = 3;
 
 /** One sound or two initials are in most songs, so they are looked for only at a name's start. */
-const TOO_COMMON = /^(?:[GDBJSNMRHYW]?[AIUEO]?[GDBJSNMRHYW]?|X|[ㄱ-ㅎ]{1,2})$/;
+const TOO_COMMON = /^(?:[GDBJSNMRHYW]?[AIUEO]?[GDBJSNMRHYW]?|X|[ㄱ-ㅎ]{1,2}|[ㅏ-ㅣ])$/;
 
 /** Every run of up to three beats, and also how the key starts and how it ends. */
 function piecesOf(key: string): string[] {

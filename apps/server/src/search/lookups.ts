@@ -1,26 +1,17 @@
-import { range, uniq } from 'es-toolkit';
-import { distance } from 'fastest-levenshtein';
-import {
-  beatsOf,
-  probeFor,
-  probesAround,
-  publishedFirst,
-  skeletonGram,
-  type Extent,
-  type Probe,
-  type Side,
-} from './grams';
+import { range } from 'es-toolkit';
+import { probeFor, publishedFirst, SIDES, type Extent, type Probe, type Side } from './grams';
 import type { Keys, SongKeys } from './keys';
-import { parseQuery, skeletonOfQuery, type Form, type Query } from './query';
+import { parseQuery, type Form, type Query } from './query';
 
 /** One way to take a query: what to ask the index, likeliest first, and how to judge its finds. */
 export interface Lookup {
   probes: Probe[];
+  mostSongs: number;
   /** Lower is better. Infinity is no match. */
   rank(keys: SongKeys): number;
 }
 
-const SIDES: Side[] = ['title', 'rest'];
+const MOST_SONGS = 60;
 const EXTENTS: Extent[] = ['whole', 'start', 'part'];
 
 /** How much of a name matches counts most, then which name it is, then how it was spelled. */
@@ -52,12 +43,13 @@ const probesOf = ({ forms }: Query, side: Side, extent: Extent) =>
     .map(form => probeFor(side, extent, form.key));
 
 /** The query is a title, an artist, a tie-in or a number, or part of one. */
-function asOneName(text: string): Lookup {
+export function asOneName(text: string): Lookup {
   const query = parseQuery(text);
   return {
     probes: EXTENTS.flatMap(extent =>
       SIDES.flatMap(side => publishedFirst(probesOf(query, side, extent))),
     ),
+    mostSongs: MOST_SONGS,
     rank: keys => Math.min(rankIn(keys.title, query), rankInRest(keys, query)),
   };
 }
@@ -65,7 +57,7 @@ function asOneName(text: string): Lookup {
 const MOST_CUTS = 30;
 
 /** The query is a title with its artist or tie-in, in either order. */
-function asTwoNames(text: string): Lookup {
+export function asTwoNames(text: string): Lookup {
   const isSpaced = /\s/.test(text);
   const pieces = isSpaced ? text.split(/(?<=\s)(?=\S)/) : [...text];
   const cuts = range(1, Math.min(pieces.length, MOST_CUTS)).map(cut => ({
@@ -86,6 +78,7 @@ function asTwoNames(text: string): Lookup {
     rankIn(keys.title, title) + rankInRest(keys, rest);
   return {
     probes: isSpaced && cuts.length <= 2 ? publishedFirst(probes) : probes,
+    mostSongs: MOST_SONGS,
     rank: keys =>
       Math.min(
         ...cuts.flatMap(({ first, second }) => [
@@ -95,35 +88,3 @@ function asTwoNames(text: string): Lookup {
       ),
   };
 }
-
-/** The share of a name's letters that may be wrong. */
-const MOST_WRONG = 0.34;
-const FEWEST_BEATS = 3;
-
-/** The query is a whole title or artist with a slip, another reading or Korean vowels in it. */
-function asNearMiss(text: string): Lookup {
-  const { written, sound } = parseQuery(text);
-  // A number that is one off is another song, and % and _ must not pass for any letter.
-  if (/^\d+$|\d{4}|[%_]/.test(written)) return { probes: [], rank: () => Infinity };
-  const wanted = uniq([sound, written]).filter(key => beatsOf(key).length >= FEWEST_BEATS);
-  const skeleton = /[가-힣ァ-ヺ]/.test(text) ? skeletonOfQuery(text) : '';
-
-  function wrongShare({ parts, skeletons }: Keys): number {
-    const shares = wanted.flatMap(key =>
-      parts.map(part => distance(key, part) / Math.max(key.length, part.length)),
-    );
-    const share = Math.min(1, ...shares);
-    const counted = skeletons.includes(skeleton) ? share / Math.min(skeleton.length, 3) : share;
-    return counted <= MOST_WRONG ? counted : Infinity;
-  }
-  return {
-    probes: SIDES.flatMap(side => [
-      ...(skeleton ? [[skeletonGram(side, skeleton)]] : []),
-      ...wanted.flatMap(key => probesAround(side, key)),
-    ]),
-    rank: ({ title, artist }) => Math.min(wrongShare(title), wrongShare(artist)),
-  };
-}
-
-/** Each is tried only if those before it find nothing. */
-export const LOOKUPS = [asOneName, asTwoNames, asNearMiss];

@@ -4,22 +4,27 @@ import { sortBy } from 'es-toolkit';
 import { songColumns } from '../catalog/songs';
 import { artists, songs } from '../catalog/tables';
 import type { Database } from '../database/connect';
-import { LOOKUPS } from './lookups';
+import { asOneName, asTwoNames } from './lookups';
+import { asNearMiss } from './nearMiss';
 import { searchEntries } from './tables';
 
 const MOST_RESULTS = 30;
 const HITS_PER_PROBE = sql.raw('40');
-const MOST_HITS = sql.raw('160');
 
 /**
- * The probes run in order until there are hits enough, so a common query costs no more than a
- * rare one. `materialized` hides the limit from the planner, which would otherwise bet on a scan.
+ * The probes run in order until they have found songs enough. A recursive union drops repeats as
+ * they come, where `distinct` would first run every probe, and `materialized` hides a probe's
+ * limit from the planner, which would otherwise bet on scanning the table.
  */
 const shortlisted = sql`array(
-  select hit.song_id from unnest(${sql.placeholder('probes')}::text[]) probe, lateral (
-    with hits as materialized (select song_id from ${searchEntries} where grams @> probe::int[])
-    select song_id from hits limit ${HITS_PER_PROBE}
-  ) hit limit ${MOST_HITS})`;
+  with recursive found as (
+    select hit.song_id from unnest(${sql.placeholder('probes')}::text[]) probe, lateral (
+      with hits as materialized (select song_id from ${searchEntries} where grams @> probe::int[])
+      select song_id from hits limit ${HITS_PER_PROBE}
+    ) hit
+    union select song_id from found where false
+  )
+  select song_id from found limit ${sql.placeholder('mostSongs')})`;
 
 const prepare = (db: Database) => ({
   shortlist: db
@@ -48,11 +53,12 @@ export async function searchSongs(db: Database, query: string): Promise<Song[]> 
   const statements = prepared.get(db) ?? prepare(db);
   prepared.set(db, statements);
 
-  for (const lookup of LOOKUPS) {
-    const { probes, rank } = lookup(query);
-    if (probes.length === 0) continue;
+  for (const take of [asOneName, asTwoNames, asNearMiss]) {
+    const lookup = take(query);
+    if (!lookup?.probes.length) continue;
+    const { probes, mostSongs, rank } = lookup;
     const literals = new Set(probes.map(probe => `{${probe.join()}}`));
-    const shortlist = await statements.shortlist.execute({ probes: [...literals] });
+    const shortlist = await statements.shortlist.execute({ probes: [...literals], mostSongs });
     const matches = shortlist
       .map(song => ({ ...song, rank: rank(song.keys) }))
       .filter(song => song.rank < Infinity);

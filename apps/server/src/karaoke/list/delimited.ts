@@ -2,6 +2,7 @@ import { Refusal } from '@hansojeol/study';
 import { CsvError, parse } from 'csv-parse/sync';
 import { maxBy, trimEnd } from 'es-toolkit';
 import { headerScore } from './columns';
+import { checkListLength } from './limits';
 import { tidyCell, type Sheet } from './sheet';
 
 const DELIMITERS = [',', '\t', ';', '|', '，'] as const;
@@ -20,7 +21,7 @@ function delimiterOf(text: string): string {
 const unclosedQuote = (row: number) =>
   new Refusal('invalid', `${row}행: 큰따옴표가 닫히지 않았어요.`);
 
-function recordsOf(text: string, delimiter: string, mostRows: number): string[][] {
+function recordsOf(text: string, delimiter: string): string[][] {
   const spaceBeforeQuoted = new RegExp(
     `(?<=[${delimiter}]) +(?="[^"\\n]*" *(?:[${delimiter}]|$))`,
     'gm',
@@ -32,18 +33,18 @@ function recordsOf(text: string, delimiter: string, mostRows: number): string[][
       relax_column_count: true,
       // Text pasted from a page quotes nothing: 明日は来るから ("ONE PIECE"ED).
       relax_quotes: true,
-      to: mostRows,
     });
   } catch (error) {
     throw error instanceof CsvError ? unclosedQuote(Number(error.records) + 1) : error;
   }
 }
 
-export function delimitedSheet(text: string, mostRows: number): Sheet {
+export function delimitedSheet(text: string): Sheet {
   const delimiter = delimiterOf(text);
   // Excel saves every row that was ever formatted, which can be a million empty ones.
   const filled = trimEnd(text, [delimiter, '\r', '\n']);
-  const rows = recordsOf(filled, delimiter, mostRows).map((record, index) => {
+  checkListLength(filled.split(/\r\n?|\n/).length);
+  const rows = recordsOf(filled, delimiter).map((record, index) => {
     // A stray quotation mark that a later one closes makes one cell of the rows between them.
     const holdsRows = (cell: string) =>
       /[\r\n]/.test(cell) &&

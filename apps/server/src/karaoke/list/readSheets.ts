@@ -4,11 +4,8 @@ import { Refusal } from '@hansojeol/study';
 import { sumBy } from 'es-toolkit';
 import { delimitedSheet } from './delimited';
 import { jsonSheet } from './json';
+import { checkListLength, checkListSize } from './limits';
 import type { Sheet } from './sheet';
-
-const MOST_MEGABYTES = 50;
-export const MAX_LIST_BYTES = MOST_MEGABYTES * 1_000_000;
-const MOST_ROWS = 200_000;
 
 const ZIP_SIGNATURE = '504b0304';
 /** Both an .xls file and a workbook with a password. */
@@ -29,19 +26,14 @@ async function sheetsOf(file: Buffer): Promise<Sheet[]> {
   const isJson = /^\s*(?:\{\s*["}]|\[\s*[{\]])/.test(text);
   if (isJson) return [jsonSheet(text)];
   // Of the encodings that are not UTF-8, only UTF-16 has zero bytes.
-  return [{ ...delimitedSheet(text, MOST_ROWS + 1), isLossy: !isUtf8(file) && !file.includes(0) }];
+  return [{ ...delimitedSheet(text), isLossy: !isUtf8(file) && !file.includes(0) }];
 }
 
 /** The filled rows of a file. Its content tells its format. */
 export async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
-  if (bytes.length > MAX_LIST_BYTES) {
-    throw new Refusal('too_large', `목록 파일은 ${MOST_MEGABYTES}MB까지 가져올 수 있어요.`);
-  }
+  checkListSize(bytes.length);
   const sheets = await sheetsOf(Buffer.from(bytes));
-  if (sumBy(sheets, sheet => sheet.rows.length) > MOST_ROWS) {
-    const message = `한 번에 ${MOST_ROWS.toLocaleString('ko')}행까지 가져올 수 있어요.`;
-    throw new Refusal('too_large', message);
-  }
+  checkListLength(sumBy(sheets, sheet => sheet.rows.length));
   return sheets
     .map(sheet => ({ ...sheet, rows: sheet.rows.filter(row => row.cells.some(Boolean)) }))
     .filter(sheet => sheet.rows.length > 0);
