@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { withHangul } from '../corrections/forLearners';
 import { loadDictionary } from '../dictionary';
 import { createLexicon, readShippedEntries, withOwnEntries, type LexiconEntry } from '../lexicon';
@@ -10,24 +11,22 @@ import { dictionaryWords, ownWords, shippedWords } from './lattice/wordLists';
 import { wordSource } from './lattice/wordSource';
 import { refuseOversized } from './limits';
 import { readingsOf } from './readingsOf';
-import { readLiterary } from './steps/readLiterary';
+import { readLiterary } from './tokens/readLiterary';
 import type { Analyser } from './types';
 
 async function loadWords() {
   const [dictionary, entries] = await Promise.all([loadDictionary(), readShippedEntries()]);
   const lexicon = createLexicon(entries, dictionary);
-  return {
-    dictionary,
-    lexicon,
-    lists: [shippedWords(entries, lexicon), dictionaryWords(dictionary)],
-  };
+  return { dictionary, lexicon, listed: shippedWords(entries, lexicon) };
 }
 
 export async function loadAnalyser(): Promise<Analyser> {
-  const [ipadic, { dictionary, lexicon, lists }] = await Promise.all([loadIpadic(), loadWords()]);
+  const [ipadic, { dictionary, lexicon, listed }] = await Promise.all([loadIpadic(), loadWords()]);
   const inflections = listInflections(ipadic);
-  const sources = lists.map(list => wordSource(list, inflections));
-  const vocabulary = createVocabulary(lyricSource(ipadic, lexicon, sources));
+  const lastResort = wordSource(dictionaryWords(dictionary), inflections);
+  const vocabulary = createVocabulary(
+    lyricSource(ipadic, lexicon, wordSource(listed, inflections), lastResort),
+  );
   const shipped: Resources = { ipadic, dictionary, lexicon, vocabularies: [vocabulary] };
 
   function including(entries: LexiconEntry[]): Resources {
@@ -41,7 +40,9 @@ export async function loadAnalyser(): Promise<Analyser> {
       const lines = sourceLines.map(line => ({ ...line, text: line.text.normalize('NFC') }));
       refuseOversized(lines.map(({ text }) => text));
       const resources = entries.length ? including(entries) : shipped;
-      const analysed = lines.map(line => ({ ...line, tokens: analyseLine(line.text, resources) }));
+      // Choruses repeat.
+      const tokensOf = memoize((text: string) => analyseLine(text, resources));
+      const analysed = lines.map(line => ({ ...line, tokens: tokensOf(line.text) }));
       return readLiterary(analysed, resources.lexicon).map(withHangul);
     },
     readingsOf(name) {

@@ -69,6 +69,14 @@ export const uninflected = (
   entry,
 });
 
+export const candidateOf = (morpheme: Morpheme, kind: number, cost: number): Candidate => ({
+  morpheme,
+  left: kind,
+  right: kind,
+  cost,
+  surcharge: undefined,
+});
+
 export const is = (piece: Piece | undefined, tag: RegExp) =>
   !!piece && tag.test(piece.morpheme.tag);
 

@@ -2,7 +2,7 @@ import { sortBy, uniqBy } from 'es-toolkit';
 import { hasKanji } from '../japanese';
 import { readLine, type Resources } from './analyseLine';
 import { GAP, type Piece } from './morpheme';
-import { soundOf } from './steps/toToken';
+import { soundOf } from './tokens/toToken';
 
 const MOST_READINGS = 4;
 /** Dearer than this, a reading is known only to JMdict, and as a rare one. */

@@ -2,13 +2,13 @@ import type { LyricLine } from '@hansojeol/study';
 import { sumBy } from 'es-toolkit';
 import type { AnalysedLine } from '../analyser/types';
 import { hangulLine } from '../hangul';
-import { BRACKETED_KANA, withoutBracketedKana } from '../japanese';
+import { BRACKETED_KANA, bracketedKanaIn, withoutBracketedKana } from '../japanese';
 
 type Words = Pick<AnalysedLine, 'text' | 'tokens'>;
 
 function withoutInlineReadings({ text, tokens }: Words): Words {
   // Backing vocals have words of their own inside the brackets; a reading has none.
-  const readings = [...text.matchAll(BRACKETED_KANA)].filter(
+  const readings = bracketedKanaIn(text).filter(
     ({ index, 0: bracket }) =>
       !tokens.some(({ charStart }) => charStart > index && charStart < index + bracket.length),
   );

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { memoize } from 'es-toolkit';
 import { toHiragana } from '../japanese';
 import { buildIndex } from './buildIndex';
 import { cachedText } from './cachedText';
@@ -32,14 +33,24 @@ function cachePath(): string {
 export async function loadDictionary(): Promise<Dictionary> {
   const index = await cachedText(cachePath(), buildIndex);
 
-  function firstRowFrom(key: string): number {
-    let [low, high] = [1, index.length];
+  function search(key: string, from: number, to: number): number {
+    let [low, high] = [from, to];
     while (low < high) {
       const row = index.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
       if (index.slice(row, row + key.length) < key) low = index.indexOf('\n', row) + 1;
       else high = row;
     }
     return low;
+  }
+
+  const rowsStarting = memoize((letter: string) => ({
+    from: search(letter, 1, index.length),
+    to: search(`${letter}\uffff`, 1, index.length),
+  }));
+
+  function firstRowFrom(key: string): number {
+    const { from, to } = rowsStarting(key.charAt(0));
+    return search(key, from, to);
   }
 
   return {

@@ -1,8 +1,15 @@
 const KATAKANA_OFFSET = 0x60;
 
 /** Letter for letter, so offsets hold and ー stays ー. */
-export const toHiragana = (text: string) =>
-  text.replace(/[ァ-ヴ]/g, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET));
+export function toHiragana(text: string): string {
+  if (!/[ァ-ヴ]/.test(text)) return text;
+  let folded = '';
+  for (const letter of text) {
+    const isKatakana = letter >= 'ァ' && letter <= 'ヴ';
+    folded += isKatakana ? String.fromCharCode(letter.charCodeAt(0) - KATAKANA_OFFSET) : letter;
+  }
+  return folded;
+}
 
 const ROWS = {
   a: 'あかがさざただなはばぱまやらわぁゃ',
@@ -24,18 +31,17 @@ export function withVowel(text: string, vowel: Vowel): string {
   return from ? text.slice(0, -1) + ROWS[vowel].charAt(ROWS[from].indexOf(last)) : text;
 }
 
-const withMark = (reading: string, mark: string) =>
-  (reading.charAt(0) + mark).normalize('NFC') + reading.slice(1);
+/** Each voiced kana comes straight after its plain one in Unicode, and ぱ after ば. */
+const shifted = (reading: string, by: number) =>
+  String.fromCharCode(reading.charCodeAt(0) + by) + reading.slice(1);
 
 /** As the second half of a compound: そら → ぞら. */
 export const voiced = (reading: string) =>
-  /^[かきくけこさしすせそたちつてとはひふへほ]/.test(reading)
-    ? withMark(reading, '\u3099')
-    : reading;
+  /^[かきくけこさしすせそたちつてとはひふへほ]/.test(reading) ? shifted(reading, 1) : reading;
 
 /** As after っ: ほん → ぽん. */
 export const halfVoiced = (reading: string) =>
-  /^[はひふへほ]/.test(reading) ? withMark(reading, '\u309a') : reading;
+  /^[はひふへほ]/.test(reading) ? shifted(reading, 2) : reading;
 
 export const unvoiced = (reading: string) =>
   reading.charAt(0).normalize('NFD').charAt(0) + reading.slice(1);

@@ -26,5 +26,7 @@ const MODERN = new Map(
     .map(pair => [pair.slice(0, -1), pair.slice(-1)]),
 );
 
+const OLD = new RegExp(`[${[...MODERN.keys()].join('')}]`, 'gu');
+
 export const withModernKanji = (text: string) =>
-  text.replace(/\p{sc=Han}/gu, kanji => MODERN.get(kanji) ?? kanji);
+  text.search(OLD) < 0 ? text : text.replace(OLD, kanji => MODERN.get(kanji) ?? kanji);

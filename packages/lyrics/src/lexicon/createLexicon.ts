@@ -6,29 +6,51 @@ export interface Lexicon {
   /** The entries that have this spelling as their lemma or as a variant. */
   spelled(spelling: string): LexiconEntry[];
   read(reading: string): LexiconEntry[];
+  /** Whether any entry's spelling or reading starts like this. */
+  hasPrefix(prefix: string): boolean;
   /** The entries of which this is a spelling with kanji that they do not list. */
   respelled(spelling: string, reading: string): LexiconEntry[];
 }
 
-function indexBy(entries: LexiconEntry[], keysOf: (entry: LexiconEntry) => string[]) {
-  const index = new Map<string, LexiconEntry[]>();
-  for (const entry of entries) {
-    for (const key of keysOf(entry)) {
-      const others = index.get(key);
-      if (!others) index.set(key, [entry]);
-      else if (!others.includes(entry)) others.push(entry);
+/** What is spelled or read exactly like one prefix. Most prefixes are neither. */
+interface Slot {
+  spelled: LexiconEntry[];
+  read: LexiconEntry[];
+}
+
+const EMPTY: Slot = { spelled: [], read: [] };
+
+function indexByPrefix(entries: LexiconEntry[]): Map<string, Slot> {
+  const index = new Map<string, Slot>();
+  function add(key: string, list: keyof Slot, entry: LexiconEntry) {
+    const { spelled, read } = index.get(key) ?? EMPTY;
+    const slot = { spelled, read };
+    if (!slot[list].includes(entry)) slot[list] = slot[list].concat(entry);
+    index.set(key, slot);
+    for (
+      let prefix = key.slice(0, -1);
+      prefix && !index.has(prefix);
+      prefix = prefix.slice(0, -1)
+    ) {
+      index.set(prefix, EMPTY);
     }
   }
-  return (key: string) => index.get(key) ?? [];
+  for (const entry of entries) {
+    add(entry.reading, 'read', entry);
+    for (const spelling of spellingsOf(entry)) add(withModernKanji(spelling), 'spelled', entry);
+  }
+  return index;
 }
 
 export function createLexicon(entries: LexiconEntry[], dictionary: Dictionary): Lexicon {
-  const read = indexBy(entries, entry => [entry.reading]);
+  const index = indexByPrefix(entries);
+  const read = (reading: string) => (index.get(reading) ?? EMPTY).read;
   const wordIds = (spelling: string, reading: string) =>
     dictionary.spelled(spelling).flatMap(word => (word.reading === reading ? word.id : []));
 
   return {
-    spelled: indexBy(entries, entry => spellingsOf(entry).map(withModernKanji)),
+    spelled: spelling => (index.get(spelling) ?? EMPTY).spelled,
+    hasPrefix: prefix => index.has(prefix),
     read,
     respelled(spelling, reading) {
       const homophones = read(reading);
@@ -79,6 +101,7 @@ export function withOwnEntries(
   const lexicon: Lexicon = {
     spelled: spelling => merged(each => each.spelled(spelling)),
     read: reading => merged(each => each.read(reading)),
+    hasPrefix: prefix => shipped.hasPrefix(prefix) || own.hasPrefix(prefix),
     respelled: (spelling, reading) => merged(each => each.respelled(spelling, reading)),
   };
   const isShipped = (entry: LexiconEntry) =>

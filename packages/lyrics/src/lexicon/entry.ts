@@ -42,6 +42,8 @@ export const spellingsOf = (entry: LexiconEntry) => [entry.lemma, ...entry.varia
 export const isVerb = (pos: PartOfSpeech) =>
   pos === 'godan' || pos === 'ichidan' || pos === 'irregular-verb';
 
+export const inflects = (pos: PartOfSpeech) => isVerb(pos) || pos === 'i-adjective';
+
 export const isGrammar = (pos: PartOfSpeech) => pos === 'auxiliary' || pos.endsWith('particle');
 
 export const isAffix = (pos: PartOfSpeech) =>

@@ -3,9 +3,9 @@ import type { Lexicon } from './createLexicon';
 import { DERIVATIONS } from './derivations';
 import {
   difficultyOf,
+  inflects,
   isAffix,
   isGrammar,
-  isVerb,
   type LexiconEntry,
   type PartOfSpeech,
 } from './entry';
@@ -27,8 +27,6 @@ export interface Match {
   /** The steps from the entry to the word asked for: 가능 for 笑える. */
   forms: string[];
 }
-
-const inflects = (pos: PartOfSpeech) => isVerb(pos) || pos === 'i-adjective';
 
 function entriesFor(lexicon: Lexicon, { spelling, reading, pos }: Query): LexiconEntry[] {
   const listed = lexicon.spelled(spelling);

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { createGunzip } from 'node:zlib';
+import { gunzipSync } from 'node:zlib';
 import { TokenizerBuilder } from '@patdx/kuromoji';
 import { hasKanji, toHiragana } from '../../japanese';
-import type { Candidate, Morpheme } from '../morpheme';
+import { GAP, type Candidate, type Morpheme } from '../morpheme';
 import type { Source } from './vocabulary';
 
 /** The only module that knows kuromoji's dictionary objects, which is why its version is pinned. */
@@ -40,16 +40,12 @@ export const CLASS = {
 
 /** Unzips straight into one buffer; kuromoji's own loader holds three copies of each file. */
 async function loadArrayBuffer(name: string): Promise<ArrayBufferLike> {
+  // Unknown words are handled by our own rules.
+  if (name.startsWith('unk')) return new ArrayBuffer(0);
   const main = createRequire(import.meta.url).resolve('@patdx/kuromoji');
   const zipped = await readFile(join(main, '../../dict', name));
   const size = zipped.readUInt32LE(zipped.length - 4);
-  const bytes = new Uint8Array(size);
-  let filled = 0;
-  for await (const chunk of createGunzip({ chunkSize: 2 ** 20 }).end(zipped)) {
-    bytes.set(chunk, filled);
-    filled += chunk.length;
-  }
-  return bytes.buffer;
+  return gunzipSync(zipped, { chunkSize: size + 4 }).buffer;
 }
 
 function baseReadingOf(spelling: string, reading: string, base: string, conjugation: string) {
@@ -61,11 +57,13 @@ function baseReadingOf(spelling: string, reading: string, base: string, conjugat
   return conjugation.startsWith('カ変') ? regular.replace(/.る$/, 'くる') : regular;
 }
 
+const FEATURES =
+  /^([^,]*),([^,]*(?:,[^,*]+){0,2})(?:,[^,]*){1,3}?,\*?([^,]*),\*?([^,]*),([^,]*),([^,]*),[^,]*$/;
+
 function parse(features: string): Morpheme {
-  const [spelling = '', ...fields] = features.split(',').map(field => (field === '*' ? '' : field));
-  const [conjugation = '', form = '', base = '', katakana = ''] = fields.slice(4);
+  const [, spelling = '', tag = GAP, conjugation = '', form = '', base = '', katakana = ''] =
+    FEATURES.exec(features) ?? [];
   const reading = toHiragana(hasKanji(spelling) ? katakana : spelling);
-  const tag = fields.slice(0, 3).filter(Boolean).join();
   const baseReading = baseReadingOf(spelling, reading, base, conjugation);
   return { spelling, reading, base, baseReading, tag, conjugation, form, entry: undefined };
 }
@@ -75,8 +73,10 @@ export async function loadIpadic(): Promise<Ipadic> {
   const { trie, token_info_dictionary: words } = tokenizer.viterbi_builder;
   const costs = tokenizer.viterbi_searcher.connection_costs;
 
+  const features = Buffer.from(words.pos_buffer.buffer.buffer);
+  const featuresAt = (at: number) => features.toString('utf8', at, features.indexOf(0, at));
   const candidateAt = (offset: number): Candidate => ({
-    morpheme: parse(words.getFeatures(String(offset))),
+    morpheme: parse(featuresAt(words.dictionary.getInt(offset + 6))),
     left: words.dictionary.getShort(offset),
     right: words.dictionary.getShort(offset + 2),
     cost: words.dictionary.getShort(offset + 4),

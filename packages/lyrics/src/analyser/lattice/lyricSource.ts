@@ -22,8 +22,12 @@ function unlistedCost({ spelling, tag }: Morpheme): number {
 
 /** Songs keep to the lexicon's words, and leave only the easier ones in kana. */
 function rarityCost(morpheme: Morpheme, lexicon: Lexicon): number {
-  const entry = matchOf(lexicon, morpheme)?.entry;
-  if (!entry || (isName(morpheme) && entry.pos !== 'name')) return unlistedCost(morpheme);
+  const entry = isName(morpheme)
+    ? lexicon
+        .spelled(morpheme.spelling)
+        .find(({ pos, reading }) => pos === 'name' && reading === morpheme.reading)
+    : matchOf(lexicon, morpheme)?.entry;
+  if (!entry) return unlistedCost(morpheme);
   const { base, tag } = morpheme;
   if (!hasKanji(entry.lemma) || hasKanji(base) || hasKatakana(base) || /非自立|接尾/.test(tag))
     return 0;
@@ -34,12 +38,23 @@ function rarityCost(morpheme: Morpheme, lexicon: Lexicon): number {
   );
 }
 
-function reprice(candidate: Candidate): void {
-  const description = describe(candidate.morpheme);
-  const [, cost = 0, exceptBefore] =
-    COSTS_IN_SONGS.find(([pattern]) => pattern.test(description)) ?? [];
-  if (exceptBefore) candidate.surcharge = { cost, exceptBefore };
-  else candidate.cost += cost;
+/** Most morphemes match no row, which one pattern tells quickly. */
+const HAS_COST_IN_SONGS = new RegExp(COSTS_IN_SONGS.map(([{ source }]) => source).join('|'));
+
+function repriced({ morpheme, left, right, cost }: Candidate, by: number): Candidate {
+  const description = describe(morpheme);
+  const row =
+    HAS_COST_IN_SONGS.test(description) &&
+    COSTS_IN_SONGS.find(([pattern]) => pattern.test(description));
+  const [, inSongs = 0, exceptBefore] = row || [];
+  const surcharge = exceptBefore && { cost: inSongs, exceptBefore };
+  return { morpheme, left, right, cost: cost + by + (surcharge ? 0 : inSongs), surcharge };
+}
+
+/** Where IPADIC has a word of that spelling, its own order of readings stands. */
+function latecomerCost({ spelling, form }: Morpheme, known: Candidate[]): number {
+  const isKnown = known.some(({ morpheme }) => !isName(morpheme) && !morpheme.form === !form);
+  return isKnown && hasKanji(spelling) ? 4000 : 0;
 }
 
 function extraEndings(ipadic: Ipadic): Candidate[] {
@@ -60,30 +75,32 @@ function extraEndings(ipadic: Ipadic): Candidate[] {
 }
 
 /** IPADIC, repriced for lyrics, with the words and endings that it lacks. */
-export function lyricSource(ipadic: Ipadic, lexicon: Lexicon, others: Source[]): Source {
+export function lyricSource(
+  ipadic: Ipadic,
+  lexicon: Lexicon,
+  listed: Source,
+  lastResort: Source,
+): Source {
   const endings = extraEndings(ipadic);
   const endingPrefixes = prefixesOf(endings.map(({ morpheme }) => morpheme.spelling));
 
   return {
     hasPrefix: prefix =>
+      listed.hasPrefix(prefix) ||
+      ipadic.hasPrefix(prefix) ||
       endingPrefixes.has(prefix) ||
-      others.some(source => source.hasPrefix(prefix)) ||
-      ipadic.hasPrefix(prefix),
+      lastResort.hasPrefix(prefix),
     spelled(spelling) {
       const known = ipadic
         .spelled(spelling)
         .filter(({ morpheme }) => !morpheme.tag.startsWith(GAP) && !hasKanji(morpheme.reading));
-      const added = others.flatMap(source => source.spelled(spelling));
-      for (const candidate of known) candidate.cost += rarityCost(candidate.morpheme, lexicon);
-      for (const candidate of added) {
-        // Where IPADIC has the spelling, its own order of readings stands.
-        const isAlike = ({ morpheme }: Candidate) =>
-          !isName(morpheme) && !morpheme.form === !candidate.morpheme.form;
-        if (hasKanji(spelling) && known.some(isAlike)) candidate.cost += 4000;
-      }
-      const candidates = [...known, ...added];
-      candidates.forEach(reprice);
-      return [...candidates, ...endings.filter(({ morpheme }) => morpheme.spelling === spelling)];
+      const added = [...listed.spelled(spelling), ...lastResort.spelled(spelling)];
+      if (endingPrefixes.has(spelling))
+        added.push(...endings.filter(({ morpheme }) => morpheme.spelling === spelling));
+      return [
+        ...known.map(candidate => repriced(candidate, rarityCost(candidate.morpheme, lexicon))),
+        ...added.map(candidate => repriced(candidate, latecomerCost(candidate.morpheme, known))),
+      ];
     },
   };
 }

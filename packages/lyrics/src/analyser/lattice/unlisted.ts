@@ -1,5 +1,5 @@
 import { hasKanji, HIRAGANA, KANJI, KATAKANA, toHiragana } from '../../japanese';
-import { GAP, NUMERAL, uninflected, UNKNOWN, type Candidate } from '../morpheme';
+import { candidateOf, GAP, NUMERAL, uninflected, UNKNOWN, type Candidate } from '../morpheme';
 import { CLASS } from './ipadic';
 import { FOREIGN_SOUND } from './respellings';
 
@@ -65,14 +65,18 @@ const KINDS: [RegExp, tag: string, prices: (text: string) => Price[]][] = [
   [sticky('[^]'), GAP, () => [[CLASS.symbol, 0], ...PAUSE]],
 ];
 
-/** Candidates for whatever stands at a place, so that every line has a path through it. */
-export function unlistedAt(line: string, start: number): Candidate[] {
+/**
+ * Candidates for whatever stands at a place, so that every line has a path through it. A kanji or
+ * hiragana that `isRead` by some listed word needs none.
+ */
+export function unlistedAt(line: string, start: number, isRead: boolean): Candidate[] {
+  if (isRead && /[ぁ-ゖ一-鿿]/.test(line.charAt(start))) return [];
   for (const [pattern, tag, prices] of KINDS) {
     pattern.lastIndex = start;
     if (!pattern.test(line)) continue;
     const text = line.slice(start, pattern.lastIndex);
     const morpheme = uninflected(text, hasKanji(text) ? '' : toHiragana(text), tag);
-    return prices(text).map(([kind, cost]) => ({ morpheme, left: kind, right: kind, cost }));
+    return prices(text).map(([kind, cost]) => candidateOf(morpheme, kind, cost));
   }
   return [];
 }

@@ -10,39 +10,47 @@ export interface Source {
 /** The start of a spelling, and the morphemes that are spelled exactly so. */
 export interface Prefix {
   text: string;
+  /** Cheapest first. */
   candidates: Candidate[];
-  longer?: Map<string, Prefix | null>;
+  /** The cheapest of each class, since no other can be on the cheapest path. */
+  contenders: Candidate[];
+  /** By the next UTF-16 unit. */
+  longer: Map<number, Prefix | null> | undefined;
 }
 
 export interface Vocabulary {
   start(): Prefix;
-  extend(prefix: Prefix, character: string): Prefix | null;
+  extend(prefix: Prefix, unit: number): Prefix | null;
 }
 
 /** Keeps a long-lived process from slowly loading the whole of every dictionary. */
 const MOST_PREFIXES = 300_000;
 
+function prefixOf(text: string, candidates: Candidate[]): Prefix {
+  if (candidates.length > 1) candidates.sort((a, b) => a.cost - b.cost);
+  const contenders = candidates.filter(({ left, right }, index) =>
+    candidates.every(
+      (other, at) => at >= index || other.left !== left || other.right !== right || other.surcharge,
+    ),
+  );
+  return { text, candidates, contenders, longer: undefined };
+}
+
 /** A trie that grows as text is read, so that each spelling is looked up and priced once. */
 export function createVocabulary(source: Source): Vocabulary {
-  const root: Prefix = { text: '', candidates: [] };
+  const root = prefixOf('', []);
   let size = 0;
   return {
     start() {
       if (size > MOST_PREFIXES) [root.longer, size] = [undefined, 0];
       return root;
     },
-    extend(prefix, character) {
-      let next = prefix.longer?.get(character);
+    extend(prefix, unit) {
+      let next = prefix.longer?.get(unit);
       if (next === undefined) {
-        const text = prefix.text + character;
-        next = source.hasPrefix(text)
-          ? {
-              text,
-              candidates: source.spelled(text).sort((a, b) => a.cost - b.cost),
-              longer: undefined,
-            }
-          : null;
-        (prefix.longer ??= new Map()).set(character, next);
+        const text = prefix.text + String.fromCharCode(unit);
+        next = source.hasPrefix(text) ? prefixOf(text, source.spelled(text)) : null;
+        (prefix.longer ??= new Map()).set(unit, next);
         size++;
       }
       return next;

@@ -2,6 +2,7 @@ import type { Dictionary } from '../../dictionary';
 import { hasHiragana, hasKanji, vowelOf, withModernKanji } from '../../japanese';
 import {
   difficultyOf,
+  inflects,
   isAffix,
   isVerb,
   spellingsOf,
@@ -9,7 +10,7 @@ import {
   type LexiconEntry,
   type PartOfSpeech,
 } from '../../lexicon';
-import { prefixesOf, type WordList } from './wordSource';
+import type { WordList } from './wordSource';
 
 // Costs are on IPADIC's scale, where an everyday noun is about 5,500 and a verb about 7,500.
 const USUAL_COST = 6500;
@@ -41,13 +42,22 @@ const mayBeInKana = (entry: LexiconEntry) =>
   !spellingsOf(entry).includes(entry.reading) &&
   difficultyOf(entry) <= 2 * (entry.reading.length - 1);
 
-const spellingPrefixes = (entries: LexiconEntry[]) =>
-  prefixesOf(entries.flatMap(entry => [entry.reading, ...spellingsOf(entry).map(withModernKanji)]));
+/** Whether some verb or adjective is this plus an ending of one or two kana. */
+function stemTest(entries: LexiconEntry[]): WordList['hasStem'] {
+  const stems = new Set<string>();
+  for (const entry of entries.filter(({ pos }) => inflects(pos))) {
+    for (const spelling of [entry.reading, ...spellingsOf(entry).map(withModernKanji)]) {
+      stems.add(spelling.slice(0, -1));
+      if (entry.pos !== 'godan') stems.add(spelling.slice(0, -2));
+    }
+  }
+  return stem => stems.has(stem);
+}
 
 export function shippedWords(entries: LexiconEntry[], lexicon: Lexicon): WordList {
-  const prefixes = spellingPrefixes(entries);
   return {
-    hasPrefix: prefix => prefixes.has(prefix),
+    hasPrefix: lexicon.hasPrefix,
+    hasStem: stemTest(entries),
     spelled: spelling =>
       [...lexicon.spelled(spelling), ...lexicon.read(spelling).filter(mayBeInKana)].map(entry => ({
         reading: entry.reading,
@@ -59,13 +69,13 @@ export function shippedWords(entries: LexiconEntry[], lexicon: Lexicon): WordLis
 
 /** The editor's words undercut all others, except that 光(こう) must not capture every 光. */
 export function ownWords(entries: LexiconEntry[], lexicon: Lexicon): WordList {
-  const prefixes = spellingPrefixes(entries);
   const discount = (spelling: string) => {
     const weight = hasKanji(spelling) || !hasHiragana(spelling) ? 7000 : 2500;
     return weight * (spelling.length - 1);
   };
   return {
-    hasPrefix: prefix => prefixes.has(prefix),
+    hasPrefix: lexicon.hasPrefix,
+    hasStem: stemTest(entries),
     spelled: spelling =>
       lexicon.spelled(spelling).map(entry => ({
         reading: entry.reading,
@@ -93,8 +103,10 @@ function guessPartsOfSpeech(spelling: string, reading: string): PartOfSpeech[] {
 
 /** The last resort before guessing, so it is priced above every other word. */
 export function dictionaryWords(dictionary: Dictionary): WordList {
+  const hasPrefix = (prefix: string) => SINGLE_WORD.test(prefix) && dictionary.hasPrefix(prefix);
   return {
-    hasPrefix: prefix => hasKanji(prefix.slice(0, 2)) && dictionary.hasPrefix(prefix),
+    hasPrefix,
+    hasStem: hasPrefix,
     spelled: spelling =>
       (SINGLE_WORD.test(spelling) ? dictionary.spelled(spelling) : []).flatMap(
         ({ reading, isCommon }) =>

@@ -1,6 +1,7 @@
 import { groupBy } from 'es-toolkit';
+import { hasHiragana } from '../../japanese';
 import type { LexiconEntry, PartOfSpeech } from '../../lexicon';
-import { NOUN, uninflected, type Candidate } from '../morpheme';
+import { candidateOf, NOUN, uninflected, type Candidate } from '../morpheme';
 import type { Inflection } from './inflections';
 import { CLASS } from './ipadic';
 import type { Source } from './vocabulary';
@@ -13,6 +14,7 @@ export interface PricedWord extends Pick<LexiconEntry, 'reading' | 'pos'> {
 /** Words in dictionary form, from outside IPADIC. */
 export interface WordList {
   hasPrefix(prefix: string): boolean;
+  hasStem(stem: string): boolean;
   spelled(spelling: string): PricedWord[];
 }
 
@@ -51,23 +53,23 @@ export function asItStands(
 ): Candidate[] {
   const [tag, ...classes] = TAGS[pos] ?? [''];
   const morpheme = uninflected(spelling, reading, tag, entry);
-  return classes.map(kind => ({ morpheme, left: kind, right: kind, cost }));
+  return classes.map(kind => candidateOf(morpheme, kind, cost));
 }
 
 function inflected(stem: string, word: PricedWord, inflection: Inflection): Candidate {
   const { listed, ending, base, model, conjugation, form, extraCost } = inflection;
   const sound = word.reading.slice(0, -listed.length);
   const morpheme = {
-    ...model.morpheme,
     spelling: stem + ending,
     reading: sound + ending,
     base: stem + base,
     baseReading: sound + base,
+    tag: model.morpheme.tag,
     conjugation,
     form,
     entry: base === listed ? word.entry : undefined,
   };
-  return { ...model, morpheme, cost: word.cost + extraCost };
+  return { morpheme, left: model.left, right: model.right, cost: word.cost + extraCost };
 }
 
 /** Offers a list's words, in all their forms, as if IPADIC had them. */
@@ -85,19 +87,18 @@ export function wordSource(words: WordList, inflections: Inflection[]): Source {
     const found: [stem: string, ending: string][] = [];
     for (let at = spelling.length; at > 0 && at >= spelling.length - longestEnding; at--) {
       const ending = spelling.slice(at);
-      if (endingPrefixes.has(ending)) found.push([spelling.slice(0, at), ending]);
+      const stem = endingPrefixes.has(ending) && spelling.slice(0, at);
+      if (stem && words.hasStem(stem)) found.push([stem, ending]);
+      if (!hasHiragana(spelling.charAt(at - 1))) break;
     }
     return found;
   }
 
   return {
-    hasPrefix: prefix => cuts(prefix).some(([stem]) => words.hasPrefix(stem)),
+    hasPrefix: prefix => words.hasPrefix(prefix) || cuts(prefix).length > 0,
     spelled(spelling) {
-      const candidates: Candidate[] = [];
+      const candidates = words.spelled(spelling).flatMap(word => asItStands(spelling, word));
       for (const [stem, ending] of cuts(spelling)) {
-        if (!words.hasPrefix(stem)) continue;
-        if (!ending)
-          for (const word of words.spelled(stem)) candidates.push(...asItStands(stem, word));
         for (const [listed, forms] of byEnding.get(ending) ?? []) {
           for (const word of words.spelled(stem + listed)) {
             for (const form of forms)

@@ -1,11 +1,11 @@
 /**
- * IPADIC learnt its costs from newspapers. Each row adds to the cost of the morphemes whose
- * description matches, except where the rest of the line matches its last pattern.
+ * IPADIC learnt its costs from newspapers. The first row that matches a morpheme's description
+ * adds to its cost, except where the rest of the line matches its last pattern.
  */
 export const COSTS_IN_SONGS: [description: RegExp, cost: number, exceptBefore?: RegExp][] = [
   [/ (フィラー|その他)/, 3000],
-  [/ 体言接続特殊２/, 9000, /^の[かよさ]/],
-  [/ 連用ゴザイ接続/, 6000, /^(ござ|御座)/],
+  [/ 体言接続特殊２/, Infinity, /^の[かよさ]/],
+  [/ 連用ゴザイ接続/, Infinity, /^(ござ|御座)/],
   [/ 形容詞.* ガル接続/, 4000, /^([さげ気っッー〜]|そう|かり|すぎ|過ぎ|が[らりるっれ])/],
   [/ 形容詞.* 文語基本形/, 1500],
   [/^しか 助詞/, 13000, /な[いくかけき]|無|ぬ|ず|ん|ね[えぇー]|^(\s|$)/],
@@ -19,9 +19,16 @@ export const COSTS_IN_SONGS: [description: RegExp, cost: number, exceptBefore?: 
   [/ 動詞,非自立.* [ちじ]ゃう$/, -3000],
   [/^たって 助詞/, -2500],
   [/^なら 助動詞/, 8000, /^(?!な[いくか]|ぬ|ず)/],
-  [/^ない 助動詞.* 連用デ接続/, 9000, /^で/],
+  [/^ない 助動詞.* 連用デ接続/, Infinity, /^で/],
   [/^どうして /, 9000, /^(?!い?(る|ます|た[のかん]|た$))/],
   [/^[今小] 接頭詞/, 2500],
   [/ 名詞,接尾,(人名|地域)/, 1000],
   [/ 動詞,自立.* 命令[ｅｒｉ]/, -1000],
+  // Stems that cannot stand without their endings.
+  [
+    / (動詞|形容詞).* 未然(形|ヌ接続|レル接続|特殊)/,
+    Infinity,
+    /^[なぬねずざんれらせさしすそまじばむるへひう無]/,
+  ],
+  [/ (動詞|形容詞|助動詞).* 連用タ接続/, Infinity, /^[たてとちだでどじっ]/],
 ];

@@ -10,7 +10,7 @@ export interface Reinterpretation {
   next?: RegExp;
 }
 
-const PHRASE_END = '(?![ぁ-ぢつ-ゖ]|って)';
+const PHRASE_END = '(?![ぁ-ぢつ-ゖ、]|って)';
 
 export const REINTERPRETATIONS: Reinterpretation[] = [
   // 引き出しへ: a bare stem before a case particle or だ is a noun.
@@ -71,7 +71,7 @@ export const REINTERPRETATIONS: Reinterpretation[] = [
   {
     from: / 一段 .* (進める|立てる|近づける|近付ける|休める|向ける) /,
     to: / 一段・可能/,
-    around: /^[^を]*([にへ][はも]?_(?!て)|_(な[いくか]|ず))|[前上下]を_/,
+    around: /^[^を]*(([前先次日来人君緒]に|へ)[はも]?_(?!て)|_(な[いくか]|ず))|[前上下]を_/,
   },
   // 恋しや, 悲しきや
   { from: /^や 助/, to: / 助詞,終助詞/, previous: / (形容詞|助動詞) .*(基本形|体言接続)| 形容詞,/ },

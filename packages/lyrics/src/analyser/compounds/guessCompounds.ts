@@ -3,7 +3,7 @@ import { halfVoiced, hasKanji } from '../../japanese';
 import { difficultyOf, isAffix } from '../../lexicon';
 import { matchOf } from '../matchOf';
 import { is, NOUN, spanning, spellingOf, uninflected, type Piece } from '../morpheme';
-import { joining } from './step';
+import { joining } from '../step';
 
 const isLoneKanji = (piece?: Piece): piece is Piece =>
   piece?.morpheme.spelling.length === 1 &&
@@ -31,7 +31,7 @@ function soundedTogether(first: string, second: string): string {
 }
 
 /** Two kanji that no dictionary joins are most often one coined word, read the Chinese way. */
-export const guessCompounds = joining((pieces, index, { lexicon }) => {
+export const guessCompounds = joining(/\p{sc=Han}{2}/u, (pieces, index, { lexicon }) => {
   const [previous, first, second] = [pieces[index - 1], pieces[index], pieces[index + 1]];
   if (!isLoneKanji(first) || !isLoneKanji(second) || second.readBy) return undefined;
   if (is(first, /接尾/) && is(previous, /^名詞/)) return undefined;

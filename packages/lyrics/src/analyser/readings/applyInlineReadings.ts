@@ -1,9 +1,8 @@
-import { splitByKanji } from '../../furigana';
+import { cutsOf, splitByKanji } from '../../furigana';
 import { hasHiragana, hasKanji } from '../../japanese';
 import { is, NOUN, readingOf, spanning, spellingOf, uninflected, type Piece } from '../morpheme';
-import { readAs } from './chooseReadings';
-import type { InlineReading } from './normalise';
-import { cutsOf } from './splitCompounds';
+import { readAs } from './substitutes';
+import type { InlineReading } from '../normalise';
 
 /** The first of the pieces that a reading covers: one in 今運命(さだめ), three in 超電磁砲(レールガン). */
 function firstCovered(
@@ -34,7 +33,7 @@ function withReading(piece: Piece, { end, reading }: InlineReading): Piece {
   const { spelling } = piece.morpheme;
   const before = piece.sung ?? piece.morpheme.reading;
   const covered = spelling.slice(0, end - piece.start);
-  const cuts = cutsOf({ spelling, reading: before });
+  const cuts = cutsOf(spelling, before);
 
   // In 思い出(で) the reading is of the last kanji only; in 思い出(おもいで) it is of the whole.
   const lead = /^.*[ぁ-ゖ](?=\p{sc=Han}+$)/u.exec(covered)?.[0] ?? '';

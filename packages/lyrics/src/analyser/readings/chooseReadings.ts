@@ -6,29 +6,10 @@ import { GAP, is, POTENTIAL_VERB, type Context, type Morpheme, type Piece } from
 import { NOUN_READINGS } from '../rules/nounReadings';
 import { READINGS_AFTER_NAMES, USUAL_READINGS } from '../rules/usualReadings';
 import { VERB_READINGS } from '../rules/verbReadings';
-import { surroundings, type Step } from './step';
+import { surroundings, type Step } from '../step';
+import { isAffixed, okuriganaOf, readAs, stemOf, substitutesFor } from './substitutes';
 
-const AFFIX = /接尾|接頭/;
 const COMPOUNDING = /^(名詞,(一般|サ変|固有|形容動詞|未知|接尾|数)|接頭詞)/;
-
-export const okuriganaOf = ({ spelling }: Morpheme) => /[ぁ-ゖ]*$/.exec(spelling)?.[0] ?? '';
-
-/** Other morphemes with the piece's spelling that could stand in its place. */
-export function substitutesFor({ morpheme, rivals }: Piece): Morpheme[] {
-  const formOf = ({ form }: Morpheme) => form.slice(0, 2);
-  const misfit = (other: Morpheme) =>
-    Number(AFFIX.test(other.tag) !== AFFIX.test(morpheme.tag)) +
-    2 * Number(other.tag.includes('固有'));
-  return rivals
-    .map(rival => rival.morpheme)
-    .filter(other => formOf(other) === formOf(morpheme))
-    .sort((a, b) => misfit(a) - misfit(b));
-}
-
-export const readAs = (piece: Piece, reading: string) =>
-  piece.morpheme.reading === reading
-    ? piece.morpheme
-    : substitutesFor(piece).find(other => other.reading === reading);
 
 function byContext(piece: Piece, stem: string, okurigana: string, text: string) {
   const rules = (piece.morpheme.form ? VERB_READINGS : NOUN_READINGS)[stem];
@@ -41,23 +22,22 @@ function byContext(piece: Piece, stem: string, okurigana: string, text: string) 
   return undefined;
 }
 
+function rarityOf(morpheme: Morpheme, { lexicon, dictionary }: Context): number {
+  const { base, baseReading } = morpheme;
+  const entry = matchOf(lexicon, morpheme)?.entry;
+  const isCommon = dictionary
+    .spelled(base)
+    .some(word => word.isCommon && word.reading === baseReading);
+  return (entry ? difficultyOf(entry) : 6) + (entry?.lemma === base ? 0 : 4) + (isCommon ? 0 : 4);
+}
+
 /** IPADIC's first reading is sometimes one that neither the lexicon nor JMdict thinks usual. */
-const byCurrency = perMorpheme((lexicon, morpheme, piece: Piece, { dictionary }: Context) => {
-  const rarity = (each: Morpheme) => {
-    const match = matchOf(lexicon, each);
-    const isCommon = dictionary
-      .spelled(each.base)
-      .some(word => word.isCommon && word.reading === each.baseReading);
-    const inLexicon = match
-      ? difficultyOf(match.entry) + (match.entry.lemma === each.base ? 0 : 4)
-      : 10;
-    return inLexicon + (isCommon ? 0 : 4) + (each === morpheme ? 0 : 2.5);
-  };
-  const substitutes = substitutesFor(piece).filter(
-    ({ tag, reading, conjugation }) =>
-      reading !== morpheme.reading && !AFFIX.test(tag) && conjugation !== POTENTIAL_VERB,
+const byCurrency = perMorpheme((_, morpheme, piece: Piece, context: Context) => {
+  const words = substitutesFor(piece).filter(
+    other => !isAffixed(other) && other.conjugation !== POTENTIAL_VERB,
   );
-  return substitutes.length ? minBy([morpheme, ...substitutes], rarity) : undefined;
+  const best = minBy(words, other => rarityOf(other, context));
+  return best && rarityOf(best, context) + 2 < rarityOf(morpheme, context) ? best : undefined;
 });
 
 function isInCompound(pieces: Piece[], index: number): boolean {
@@ -77,10 +57,13 @@ function isInCompound(pieces: Piece[], index: number): boolean {
 /** Settles heteronyms: by the words around them, or else by what is usual. */
 export const chooseReadings: Step = (pieces, context) =>
   pieces.map((piece, index) => {
-    const { spelling } = piece.morpheme;
-    if (piece.rivals.length < 2 || !hasKanji(spelling)) return piece;
+    const { spelling, reading } = piece.morpheme;
+    if (piece.rivals.every(rival => rival.morpheme.reading === reading) || !hasKanji(spelling))
+      return piece;
+    // Only the editor's own words come out of the lattice with an entry.
+    if (piece.rivals[0]?.morpheme.entry) return piece;
     const okurigana = okuriganaOf(piece.morpheme);
-    const stem = spelling.slice(0, spelling.length - okurigana.length);
+    const stem = stemOf(piece.morpheme);
 
     const [title] =
       (is(pieces[index - 1], /固有名詞|未知/) && READINGS_AFTER_NAMES.get(spelling)) || [];
@@ -93,5 +76,5 @@ export const chooseReadings: Step = (pieces, context) =>
       ?.map(reading => readAs(piece, reading + okurigana))
       .find(Boolean);
     const morpheme = usual ?? byCurrency(context.lexicon, piece.morpheme, piece, context);
-    return morpheme ? { ...piece, morpheme } : piece;
+    return morpheme && morpheme !== piece.morpheme ? { ...piece, morpheme } : piece;
   });

@@ -10,11 +10,11 @@ import {
   type LexiconEntry,
   type Match,
 } from '../../lexicon';
-import { matchOf } from '../matchOf';
-import { is, type Context, type Piece } from '../morpheme';
+import { matchOf, perMorpheme } from '../matchOf';
+import { is, type Context, type Morpheme, type Piece } from '../morpheme';
 import { EVEN_READINGS, USUAL_READINGS } from '../rules/usualReadings';
 import type { Doubt } from '../types';
-import { okuriganaOf, substitutesFor } from './chooseReadings';
+import { okuriganaOf, stemOf, substitutesFor } from '../readings/substitutes';
 
 const MOST_ALTERNATIVES = 4;
 
@@ -36,37 +36,50 @@ function otherGuesses({ morpheme }: Piece): Partial<Token>[] {
     .map(reading => ({ reading }));
 }
 
-function otherReadings(head: Piece, chosen: LexiconEntry, tail: string, { lexicon }: Context) {
-  const { spelling, reading } = head.morpheme;
-  if (head.readBy || head.rivals.length < 2 || is(head, /接尾|接頭|非自立/)) return [];
-  const okurigana = okuriganaOf(head.morpheme);
-  const stem = spelling.slice(0, spelling.length - okurigana.length);
-  const lists = (table: Map<string, string[]>, sound: string) =>
-    table.get(stem)?.some(each => each + okurigana === sound);
-  const isEven = lists(EVEN_READINGS, reading);
-  if (!isEven && (spelling.length === 1 || lists(USUAL_READINGS, reading))) return [];
-  const others = substitutesFor(head).flatMap(other => {
-    const entry = unvoiced(other.reading) !== unvoiced(reading) && matchOf(lexicon, other)?.entry;
+const isIn = (table: Map<string, string[]>, morpheme: Morpheme) =>
+  table.get(stemOf(morpheme))?.some(stem => stem + okuriganaOf(morpheme) === morpheme.reading);
+
+const rivalReadings = perMorpheme((lexicon, morpheme, head: Piece, chosen: LexiconEntry) => {
+  const isEven = isIn(EVEN_READINGS, morpheme);
+  if (!isEven && (morpheme.spelling.length === 1 || isIn(USUAL_READINGS, morpheme))) return [];
+  const rivals = substitutesFor(head).flatMap(other => {
+    const entry =
+      unvoiced(other.reading) !== unvoiced(morpheme.reading) && matchOf(lexicon, other)?.entry;
     const isRival =
       entry &&
-      (isEven
-        ? lists(EVEN_READINGS, other.reading)
-        : entry.lemma === other.base && isLikely(entry, chosen));
-    return isRival ? { ...asAlternative(entry), reading: other.reading + tail } : [];
+      (isEven ? isIn(EVEN_READINGS, other) : entry.lemma === other.base && isLikely(entry, chosen));
+    return isRival ? { ...asAlternative(entry), reading: other.reading } : [];
   });
-  return uniqBy(others, other => other.reading);
+  return uniqBy(rivals, ({ reading }) => reading);
+});
+
+function otherReadings(head: Piece, chosen: LexiconEntry, tail: string, { lexicon }: Context) {
+  if (head.readBy || head.rivals.length < 2 || is(head, /接尾|接頭|非自立/)) return [];
+  return rivalReadings(lexicon, head.morpheme, head, chosen).map(other => ({
+    ...other,
+    reading: other.reading + tail,
+  }));
 }
+
+const isSeenInKana = (entry: LexiconEntry) => spellingsOf(entry).includes(entry.reading);
 
 function otherWords(head: Piece, { entry, others }: Match) {
   // A word that is normally written in kana (する, こと) needs no second look.
-  if (!hasKanji(entry.lemma) || is(head, /非自立|接尾|代名詞/)) return [];
-  const isSeenInKana = (each: LexiconEntry) => spellingsOf(each).includes(each.reading);
-  const isRival = (other: LexiconEntry) =>
-    isSeenInKana(entry) && !isSeenInKana(other)
-      ? difficultyOf(other) <= difficultyOf(entry)
-      : isLikely(other, entry);
-  return others.filter(other => other.pos === entry.pos && isRival(other)).map(asAlternative);
+  if (!others.length || !hasKanji(entry.lemma) || is(head, /非自立|接尾|代名詞/)) return [];
+  return others
+    .filter(other => other.pos === entry.pos)
+    .filter(other =>
+      isSeenInKana(entry) && !isSeenInKana(other)
+        ? difficultyOf(other) <= difficultyOf(entry)
+        : isLikely(other, entry),
+    )
+    .map(asAlternative);
 }
+
+const doubt = (kind: Doubt['kind'], alternatives: Partial<Token>[]): Doubt => ({
+  kind,
+  alternatives: alternatives.slice(0, MOST_ALTERNATIVES),
+});
 
 /** Flags a word only where an editor might well decide otherwise. `tail` is how its endings sound. */
 export function doubtAbout(
@@ -75,10 +88,6 @@ export function doubtAbout(
   tail: string,
   context: Context,
 ): Doubt | undefined {
-  const doubt = (kind: Doubt['kind'], alternatives: Partial<Token>[]) => ({
-    kind,
-    alternatives: alternatives.slice(0, MOST_ALTERNATIVES),
-  });
   const { spelling, reading } = head.morpheme;
 
   if (head.readBy === 'guess') return doubt('guessed', otherGuesses(head));

@@ -4,7 +4,7 @@ import { isAffix, isGrammar, type Match } from '../../lexicon';
 import { matchOf, perMorpheme } from '../matchOf';
 import { UNKNOWN, type Context, type Piece } from '../morpheme';
 import { HOMOPHONE_CLUES } from '../rules/homophones';
-import { surroundings } from './step';
+import { surroundings } from '../step';
 
 /** Every word that the kana could be, across conjugations: まっ(て) is 待つ or 舞う. */
 const homophonesOf = perMorpheme((lexicon, morpheme, { rivals }: Piece): Match[] => {

@@ -1,7 +1,7 @@
 import { readingsOfKanji } from '../../furigana';
 import { hasHiragana, hasKanji, voiced } from '../../japanese';
 import { is, NOUN, spanning, spellingOf, uninflected, UNKNOWN, type Piece } from '../morpheme';
-import { joining, runFrom } from './step';
+import { joining, runFrom } from '../step';
 
 function guessKanji(kanji: string, following: string, inCompound: boolean): string {
   const { on, kun } = readingsOfKanji(kanji);
@@ -21,9 +21,10 @@ const isUnknownKana = ({ morpheme }: Piece) =>
   morpheme.tag === UNKNOWN && hasHiragana(morpheme.spelling);
 
 /** Gives a reading to what no dictionary lists, and keeps unknown kana together. */
-export const guessUnknown = joining((pieces, index, { text }) => {
+export const guessUnknown = joining(/[\p{sc=Han}ぁ-ゖ〆]/u, (pieces, index, { text }) => {
   const [piece, next] = [pieces[index], pieces[index + 1]];
-  if (!piece) return undefined;
+  if (!piece || (piece.morpheme.tag !== UNKNOWN && next?.morpheme.spelling !== '々'))
+    return undefined;
   const { morpheme, start, end } = piece;
 
   if (next?.morpheme.spelling === '々' && is(piece, /^名詞/) && morpheme.reading) {

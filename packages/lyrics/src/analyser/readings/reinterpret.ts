@@ -2,7 +2,7 @@ import type { Lexicon } from '../../lexicon';
 import { matchOf, perMorpheme } from '../matchOf';
 import { describe, type Morpheme, type Piece } from '../morpheme';
 import { REINTERPRETATIONS } from '../rules/reinterpretations';
-import { surroundings, type Step } from './step';
+import { surroundings, type Step } from '../step';
 
 const rulesFor = perMorpheme((lexicon, morpheme) => {
   const description = `${describe(morpheme)} ${matchOf(lexicon, morpheme)?.forms.join() ?? ''}`;

@@ -1,16 +1,26 @@
-import type { Context, Piece } from '../morpheme';
+import type { Context, Piece } from './morpheme';
 
 export type Step = (pieces: Piece[], context: Context) => Piece[];
 
-/** A step that offers each place in turn to `join`, which may answer with one longer piece. */
+/**
+ * A step that offers each place in turn to `join`, which may answer with one longer piece.
+ * Lines that do not match `sign` have nothing to join.
+ */
 export const joining =
-  (join: (pieces: Piece[], index: number, context: Context) => Piece | undefined): Step =>
+  (
+    sign: RegExp,
+    join: (pieces: Piece[], index: number, context: Context) => Piece | undefined,
+  ): Step =>
   (pieces, context) => {
+    if (!sign.test(context.text)) return pieces;
     const joined: Piece[] = [];
-    pieces.forEach((piece, index) => {
-      if (piece.start >= (joined.at(-1)?.end ?? 0))
-        joined.push(join(pieces, index, context) ?? piece);
-    });
+    let end = 0;
+    for (let index = 0, piece = pieces[0]; piece; piece = pieces[++index]) {
+      if (piece.start < end) continue;
+      const whole = join(pieces, index, context) ?? piece;
+      joined.push(whole);
+      end = whole.end;
+    }
     return joined;
   };
 

@@ -1,12 +1,5 @@
-import { splitByKanji } from '../../furigana';
-import {
-  BRACKETED_KANA,
-  KANJI,
-  toHiragana,
-  unvoiced,
-  voiced,
-  withModernKanji,
-} from '../../japanese';
+import { splitByKanji } from '../furigana';
+import { bracketedKanaIn, KANJI, toHiragana, unvoiced, voiced, withModernKanji } from '../japanese';
 
 /** An author's reading, which followed the text that ends at `end`. */
 export interface InlineReading {
@@ -37,12 +30,11 @@ function isReading(before: string, kana: string): boolean {
 }
 
 const CHARACTER = /[^][ﾞﾟ\p{VS}]?/uy;
-const ALREADY_STANDARD = /[ -}ぁ-ゖァ-ヺー、。]/;
+const PLAIN_LINE = /^[ -'*-}ぁ-ゖァ-ヺー、。々一-鿿]*$/;
 const WIDTH_OR_RADICAL = /[\u2e80-\u2fdf\uff00-\uffef]/;
 const INVISIBLE = /^[\u00ad\u200b\u2060\ufeff]/;
 
 function standardised(character: string, previous: string): string {
-  if (character.length === 1 && ALREADY_STANDARD.test(character)) return character;
   if (INVISIBLE.test(character)) return '';
   const [letter = ''] = WIDTH_OR_RADICAL.test(character) ? character.normalize('NFKC') : character;
   if (letter === '~') return '〜';
@@ -55,9 +47,15 @@ function standardised(character: string, previous: string): string {
 /** Folds widths, old kanji and repeat marks, and lifts authors' readings out of the text. */
 export function normalise(source: string): NormalisedLine {
   const line: NormalisedLine = { text: '', starts: [], ends: [], inlineReadings: [] };
-  const brackets = new Map(
-    [...source.matchAll(BRACKETED_KANA)].map(match => [match.index, match[0]]),
-  );
+  if (PLAIN_LINE.test(source)) {
+    for (let at = 0; at < source.length; at++) {
+      line.starts.push(at);
+      line.ends.push(at + 1);
+    }
+    line.text = withModernKanji(source);
+    return line;
+  }
+  const brackets = new Map(bracketedKanaIn(source).map(match => [match.index, match[0]]));
   let standard = '';
   for (let at = 0; at < source.length;) {
     const bracket = brackets.get(at);

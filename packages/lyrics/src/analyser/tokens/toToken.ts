@@ -1,15 +1,19 @@
 import { furiganaOf } from '../../furigana';
 import { hasKanji, scriptOf, toHiragana, withoutBracketedKana } from '../../japanese';
 import { isGrammar } from '../../lexicon';
+import { perMorpheme } from '../matchOf';
 import { is, type Context, type Piece } from '../morpheme';
 import type { AnalysedToken } from '../types';
 import { chooseHomophone } from './chooseHomophone';
-import { okuriganaOf } from './chooseReadings';
+import { okuriganaOf } from '../readings/substitutes';
 import { doubtAbout } from './doubtAbout';
 import type { Word } from './groupWords';
-import type { NormalisedLine } from './normalise';
+import type { NormalisedLine } from '../normalise';
 
-const asSung = (kana: string) => toHiragana(kana).replaceAll('〜', 'ー');
+const MOST_LOOKS = 50;
+
+const asSung = (kana: string) =>
+  /[ァ-ヴ〜]/.test(kana) ? toHiragana(kana).replaceAll('〜', 'ー') : kana;
 
 /** Kanji sound as the dictionary says, and kana as they are written: 届け〜 is とどけー. */
 export function soundOf({ morpheme, start, end, sung }: Piece, text: string): string {
@@ -19,6 +23,24 @@ export function soundOf({ morpheme, start, end, sung }: Piece, text: string): st
   if (written === morpheme.spelling) return morpheme.reading;
   const stem = morpheme.reading.slice(0, morpheme.reading.length - okuriganaOf(morpheme).length);
   return stem + asSung(/[ぁ-ゖァ-ヴー〜]*$/.exec(written)?.[0] ?? '');
+}
+
+/** By the word as written and sung. The same few forms of each word recur. */
+const looksOf = perMorpheme(
+  () => new Map<string, Pick<AnalysedToken, 'reading' | 'script' | 'furigana'>>(),
+);
+
+function lookOf(surface: string, reading: string, { morpheme }: Piece, { lexicon }: Context) {
+  const looks = looksOf(lexicon, morpheme);
+  const known = looks.get(surface);
+  if (known?.reading === reading) return known;
+  const look = {
+    reading,
+    script: scriptOf(withoutBracketedKana(surface)),
+    furigana: furiganaOf(surface, reading),
+  };
+  if (looks.size < MOST_LOOKS) looks.set(surface, look);
+  return look;
 }
 
 export function toToken(
@@ -40,6 +62,7 @@ export function toToken(
   const match = chooseHomophone(head, context);
   const entry = match?.entry;
 
+  const { script, furigana } = lookOf(surface, reading, head, context);
   const token: AnalysedToken = {
     surface,
     lemma: entry?.lemma ?? head.morpheme.base,
@@ -47,11 +70,11 @@ export function toToken(
     lemmaReading: entry?.reading ?? head.morpheme.baseReading,
     meaningKo: entry?.meaningKo ?? '',
     jlpt: entry?.jlpt ?? 'none',
-    script: scriptOf(withoutBracketedKana(surface)),
+    script,
     charStart,
     charEnd,
     isParticle: entry ? isGrammar(entry.pos) : is(head, /^助/),
-    furigana: furiganaOf(surface, reading),
+    furigana,
     forms: [...(match?.forms ?? []), ...word.forms],
   };
   const doubt = token.isParticle ? undefined : doubtAbout(head, match, tail, context);
