@@ -1,29 +1,42 @@
+import { sumBy } from 'es-toolkit';
 import { toHiragana } from '../../japanese';
-import type { Lexicon } from '../../lexicon';
+import { difficultyOf, type Lexicon, type LexiconEntry } from '../../lexicon';
 import { matchOf } from '../matchOf';
 import { is, spanning, uninflected, UNKNOWN, type Piece } from '../morpheme';
 import { joining, runFrom } from '../step';
 
 const KATAKANA_ONLY = /^[ァ-ヴー]+$/;
 
+const LONGEST_NAME = 9;
+
 const lengthOf = ({ start, end }: Piece) => end - start;
 
 const isKatakana = (piece: Piece | undefined, text: string) =>
   !!piece && KATAKANA_ONLY.test(text.slice(piece.start, piece.end));
 
-function areScraps(words: Piece[], lexicon: Lexicon): boolean {
-  const isSentence = words.some(
-    word => is(word, /^(動詞|形容詞|名詞,代名詞)/) && lengthOf(word) > 1,
+const isLoanword = (entry?: LexiconEntry) => KATAKANA_ONLY.test(entry?.lemma ?? '');
+
+/** Short words turn up in any name by chance, unless they are everyday Japanese ones. */
+const isScrap = (entry?: LexiconEntry) =>
+  !entry ||
+  (entry.reading.length < 4 && (isLoanword(entry) || difficultyOf(entry) > entry.reading.length));
+
+function areScraps(pieces: Piece[], lexicon: Lexicon): boolean {
+  const words = pieces.filter(piece => !is(piece, /^助|,(非自立|接尾)/));
+  const entries = words.map(({ morpheme }) => matchOf(lexicon, morpheme)?.entry);
+  const isChant = new Set(pieces.map(({ morpheme }) => morpheme.spelling)).size === 1;
+  const isInflected =
+    words.length === 1 && entries[0] && is(pieces[0], /^(動詞|形容詞),自立|形容動詞/);
+  if (isChant || isInflected || sumBy(pieces, lengthOf) > LONGEST_NAME) return false;
+  // The シップ of パートナーシップ is no 湿布.
+  const isHalfLoan =
+    words.length === pieces.length &&
+    entries.some(isLoanword) &&
+    entries.some(entry => entry && !isLoanword(entry));
+  return (
+    isHalfLoan ||
+    (pieces.some(piece => lengthOf(piece) < 3) && (!words.length || entries.some(isScrap)))
   );
-  const isChant = new Set(words.map(({ morpheme }) => morpheme.spelling)).size === 1;
-  if (isSentence || isChant) return false;
-  const shortest = Math.min(...words.map(lengthOf));
-  return words.some(word => {
-    const entry = matchOf(lexicon, word.morpheme)?.entry;
-    return entry
-      ? shortest === 1 && KATAKANA_ONLY.test(entry.lemma)
-      : shortest < 3 && !is(word, /^助|動詞/);
-  });
 }
 
 /** Keeps an unknown name whole where scraps of other words would spell it: ゴム + ラ + ピン. */

@@ -63,7 +63,9 @@ const HABITS: (Omit<Respelling, 'text'> & { respell(text: string): string })[] =
     cost: 1500,
     respell: text =>
       text.replace(/[ァ-ヴー]+/g, run =>
-        FOREIGN_SOUND.test(run) && !run.includes('ヲ') ? run : toHiragana(run),
+        FOREIGN_SOUND.test(run.slice(0, -1)) && run.length < 12 && !run.includes('ヲ')
+          ? run
+          : toHiragana(run),
       ),
   },
   { cost: 1500, respell: text => text.replace(DECORATION, omitted) },

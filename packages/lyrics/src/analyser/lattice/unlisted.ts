@@ -14,8 +14,9 @@ export const PAUSE: Price[] = [
 
 /** The longer a run of katakana that could be Japanese, the likelier that it is several words. */
 function katakanaCost(run: string): number {
-  const perLetter = FOREIGN_SOUND.test(run) || run.includes('ー') ? 900 : 2500;
-  return 9500 + perLetter * Math.max(run.length - 4, 0) + (run.includes('ヲ') ? 20_000 : 0);
+  const looksForeign = FOREIGN_SOUND.test(run) || /ー./.test(run);
+  const doubtfulLetters = Math.max(run.length - (looksForeign ? 7 : 2), 0);
+  return 9500 + 300 * run.length + 3000 * doubtfulLetters + (run.includes('ヲ') ? 20_000 : 0);
 }
 
 const sticky = (pattern: string) => new RegExp(pattern, 'uy');

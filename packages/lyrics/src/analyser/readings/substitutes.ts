@@ -1,3 +1,4 @@
+import { voiced } from '../../japanese';
 import type { Morpheme, Piece } from '../morpheme';
 
 export const isAffixed = ({ tag }: Morpheme) => /接尾|接頭/.test(tag);
@@ -19,7 +20,9 @@ export const substitutesFor = ({ morpheme, rivals }: Piece): Morpheme[] =>
     )
     .sort((a, b) => misfit(a, morpheme) - misfit(b, morpheme));
 
-export const readAs = (piece: Piece, reading: string) =>
-  piece.morpheme.reading === reading
-    ? piece.morpheme
-    : substitutesFor(piece).find(other => other.reading === reading);
+export function readAs(piece: Piece, reading: string): Morpheme | undefined {
+  const { morpheme } = piece;
+  if (morpheme.reading === reading) return morpheme;
+  const other = substitutesFor(piece).find(substitute => substitute.reading === reading);
+  return other ?? (voiced(morpheme.reading) === reading ? { ...morpheme, reading } : undefined);
+}

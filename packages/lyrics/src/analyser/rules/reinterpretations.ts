@@ -82,6 +82,12 @@ export const REINTERPRETATIONS: Reinterpretation[] = [
     previous: / 連用テ接続| 名詞,(一般|代名詞|サ変)|^[てでに] 助詞/,
   },
   { from: /^(きり|ども|たち|だらけ) 名詞,(?!接尾)/, to: / 名詞,接尾/, previous: / 名詞/ },
+  {
+    from: /^さ 名詞,接尾/,
+    to: / 助詞,終助詞/,
+    previous: / 名詞,形容動詞/,
+    around: /(?<![のな]\S{2,3})_(?![^ !?。])/,
+  },
   // 夢さ, as against 優しさ
   {
     from: /^さ 名詞,接尾/,
