@@ -12,7 +12,7 @@ const fontFace = (family: string, face: string, more = '') =>
 
 // What a phone does unasked: fill the screen, wrap Korean by word, and find Hangul in another font.
 const AS_ON_A_PHONE = [
-  'html, body, #root { height: 100%; overflow: hidden; }',
+  'html, body, #root { height: 100%; overflow: clip; }',
   '#root { display: flex; word-break: keep-all; }',
   'input { outline: none; }',
   ...Object.keys(fontFiles).map(face => fontFace(face, face)),

@@ -25,7 +25,7 @@ const GRADES: ReviewGrade[] = [
 
 /** By song, the levels that the learner did not know; the spread earns cards of every grade. */
 const UNKNOWN_LEVELS = [
-  ['N1'],
+  ['N1', 'N2', 'N3'],
   ['N1', 'N2'],
   ['N1', 'N2'],
   ['N1', 'N2', 'N3'],

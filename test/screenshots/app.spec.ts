@@ -3,7 +3,7 @@ import { sampleHistory } from '../../dev/samples/learner';
 import { seedCatalogue } from '../../dev/samples/seed';
 import { test as base, expect } from '../browser/support/fixtures';
 import { daysAgo } from '../browser/support/learner';
-import { capture } from './capture';
+import { capture, expectThumbSizedTargets } from './capture';
 
 const test = base.extend({
   songs: [
@@ -11,7 +11,11 @@ const test = base.extend({
     { scope: 'worker', timeout: 180_000 },
   ],
 
-  shot: ({ page }, use) => use(name => capture(page, name)),
+  shot: ({ page }, use) =>
+    use(async name => {
+      await capture(page, name);
+      await expectThumbSizedTargets(page, name);
+    }),
 
   /** Starts the phone as a learner with some weeks behind them, and whatever `more` adds. */
   startStudied: ({ phone, server, songs }, use) =>

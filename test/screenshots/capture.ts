@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
+import { touchTarget } from '@hansojeol/design/tokens';
 import { expect, test } from '@playwright/test';
 
 const SETTLE_MS = 500;
@@ -23,6 +24,21 @@ function enlargeText(scale) {
     text.dataset.enlarged = '';
   });
 }
+
+// Words in a lyric line are as wide as their text, as links in a sentence are.
+function smallTargets(least) {
+  const pressable = ':is(button, input, [role=switch], [role=radio], [role=checkbox], [role=tab])';
+  return [...globalThis.document.querySelectorAll(`#root ${pressable}`)]
+    .filter(target => {
+      const { width, height } = target.getBoundingClientRect();
+      const isWord = target.closest('[role=group][aria-label*="번째 줄"]');
+      return height > 0 && Math.round(isWord ? height : Math.min(width, height)) < least;
+    })
+    .map(target => target.ariaLabel ?? target.textContent);
+}
+
+export const expectThumbSizedTargets = async (page, name) =>
+  expect.soft(await page.evaluate(smallTargets, touchTarget), `targets of ${name}`).toEqual([]);
 
 async function scan(page, name) {
   const { violations } = await new AxeBuilder({ page })

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 import { CrashBoundary } from './components/CrashBoundary';
 import { NoticeHost } from './components/NoticeHost';
 import type { Services } from './device/services';
-import { ServicesContext } from './hooks/useServices';
+import { ServicesContext, useServices } from './hooks/useServices';
 import { useAppSelector, useSetting } from './hooks/useStore';
 import { Navigation } from './navigation/Navigation';
 import { createRuntime } from './runtime';
@@ -15,6 +15,8 @@ import { ThemeProvider } from './theme/ThemeProvider';
 function Screens() {
   const [theme] = useSetting('theme');
   const token = useAppSelector(state => state.account.session?.token);
+  const { applyTheme } = useServices();
+  useEffect(() => applyTheme(theme), [applyTheme, theme]);
   return (
     <ThemeProvider choice={theme}>
       {/* Signing in or out starts again from Home, with no screen left from before. */}

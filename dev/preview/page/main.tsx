@@ -5,6 +5,7 @@ import { localReminders } from '../../../apps/mobile/src/device/localReminders';
 import type { Services } from '../../../apps/mobile/src/device/services';
 import { systemClock } from '../../../apps/mobile/src/device/systemClock';
 import { SAMPLE_KAKAO_TOKEN } from '../../logins';
+import { memoryStorage, type StorageContents } from '../../memoryStorage';
 import { bannerNotifier } from './bannerNotifier';
 import { browserSharing } from './browserSharing';
 import { browserImages, browserStorage } from './browserStorage';
@@ -19,10 +20,13 @@ function watchNetwork(listener: (isOnline: boolean) => void) {
   return () => listening.abort();
 }
 
+// A benchmark hands in more words than a browser's own storage can hold.
+const { presetStorage } = globalThis as { presetStorage?: StorageContents };
+
 const services: Services = {
   backend: httpBackend(location.origin),
   clock: systemClock,
-  openStorage: browserStorage,
+  openStorage: presetStorage ? memoryStorage(presetStorage).open : browserStorage,
   imageFiles: browserImages,
   watchNetwork,
   createReminders: dueOn => localReminders(bannerNotifier(), systemClock, dueOn),
@@ -30,6 +34,7 @@ const services: Services = {
   signInToKakao: async () => SAMPLE_KAKAO_TOKEN,
   VideoPlayer: ClockPlayer,
   TimePicker: TimeInput,
+  applyTheme() {},
   hideSplash() {},
 };
 

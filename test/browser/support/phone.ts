@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { escapeRegExp } from 'es-toolkit';
 
 /** The app preview in one browser profile, driven the way a learner would. */
 export class Phone {
@@ -63,7 +64,7 @@ export class Phone {
 
   async openSong({ title }) {
     await this.search(title);
-    await this.tap(new RegExp(`^${title} (?!지우기)`));
+    await this.tap(new RegExp(`^${escapeRegExp(title)} (?!지우기)`));
     await expect(this.role('heading', title).or(this.role('heading', /받았어요/))).toBeVisible();
   }
 
@@ -95,6 +96,16 @@ export class Phone {
 
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
+  }
+
+  /** A phone has its code and fonts on board, so those alone still load. */
+  async restartOffline() {
+    await this.page.route(/:\d+\/($|preview\.|fonts\/)/, async route =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+    await this.setOffline(true);
+    await this.page.reload();
+    await this.sees('오프라인이에요');
   }
 
   /** Draws a loop on the signature pad. */

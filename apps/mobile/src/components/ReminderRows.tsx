@@ -59,7 +59,7 @@ export function ReminderRows() {
     <>
       <SwitchRow
         title="복습 알림"
-        caption="복습할 단어가 남은 날에만 알려 드려요."
+        caption="복습이 있는데 아직 공부하지 않은 날에만 와요."
         isOn={isOn}
         onChange={toggle}
       />

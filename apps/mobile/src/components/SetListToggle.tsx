@@ -8,11 +8,12 @@ import { isOnSetList } from '../store/selectors/setList';
 import { Icon } from './Icon';
 import { notify, withUndo } from './notify';
 import { Tappable } from './Tappable';
+import { Text } from './Text';
 
 export const takeOffSetList = (songId: string) =>
   withUndo(removeFromSetList(songId), '부를 노래에서 뺐어요.');
 
-export function SetListToggle({ song }: { song: Song }) {
+export function SetListToggle({ song, isLabelled }: { song: Song; isLabelled?: boolean }) {
   const dispatch = useAppDispatch();
   const isOn = useAppSelector(state => isOnSetList(state, song.id));
   const gate = useSignInGate('부를 노래에 담아 두면 인터넷이 없어도 번호와 가사를 볼 수 있어요.');
@@ -32,6 +33,11 @@ export function SetListToggle({ song }: { song: Song }) {
         className="items-center justify-center"
       >
         <Icon glyph={isOn ? ListCheck : ListPlus} tone={isOn ? 'action' : 'faint'} />
+        {isLabelled && (
+          <Text variant="micro" tone={isOn ? 'action' : 'faint'} className="px-2.5 pt-0.5">
+            부를 노래
+          </Text>
+        )}
       </Tappable>
       {gate.prompt}
     </>

@@ -1,4 +1,5 @@
-import type { PlayerCommand } from './video';
+import { attempt } from 'es-toolkit/util';
+import type { PlayerCommand, PlayerEvent } from './video';
 
 /** YouTube refuses an embed without a Referer, and asks apps to use their application id. */
 export const PLAYER_ORIGIN = 'https://app.hansojeol';
@@ -49,6 +50,15 @@ export const playerPage = (videoId: string) => `<!doctype html>
 </script>
 <script src="https://www.youtube.com/iframe_api" onerror="report({ type: 'error' })"></script>
 </html>`;
+
+/** Any frame can post to the app, an advert's included, so a message may be anything. */
+export function playerEventIn(message: string): PlayerEvent | undefined {
+  const [, parsed] = attempt(() => JSON.parse(message));
+  const { type, ms, rate } = Object(parsed);
+  if (type === 'time' && Number.isFinite(ms)) return { type, ms };
+  if (type === 'rate' && Number.isFinite(rate)) return { type, rate };
+  return ['ready', 'ended', 'error'].includes(type) ? { type } : undefined;
+}
 
 export const commandScript = (command: PlayerCommand) =>
   `window.obey && window.obey(${JSON.stringify(command)}); true;`;

@@ -1,3 +1,4 @@
+import type { Settings } from '@hansojeol/study';
 import type { ComponentType } from 'react';
 import type { Backend } from '../api/backend';
 import type { DueOn, ReminderService } from './reminders';
@@ -32,5 +33,7 @@ export interface Services {
   signInToKakao?(): Promise<string>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   TimePicker: ComponentType<TimePickerProps>;
+  /** Makes the system's own parts, such as the time picker, follow the app's theme. */
+  applyTheme(theme: Settings['theme']): void;
   hideSplash(): void;
 }

@@ -1,8 +1,14 @@
 import { useImperativeHandle, useRef } from 'react';
 import { Linking } from 'react-native';
 import { WebView } from 'react-native-webview';
-import { commandScript, navigationTarget, PLAYER_ORIGIN, playerPage } from '../device/playerPage';
-import type { PlayerEvent, VideoPlayerProps } from '../device/video';
+import {
+  commandScript,
+  navigationTarget,
+  PLAYER_ORIGIN,
+  playerEventIn,
+  playerPage,
+} from '../device/playerPage';
+import type { VideoPlayerProps } from '../device/video';
 
 function mayLoad(request: Parameters<typeof navigationTarget>[0]) {
   const target = navigationTarget(request);
@@ -26,7 +32,10 @@ export function YouTubePlayer({ videoId, ref, onEvent }: VideoPlayerProps) {
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={mayLoad}
       onOpenWindow={({ nativeEvent }) => mayLoad({ url: nativeEvent.targetUrl })}
-      onMessage={({ nativeEvent }) => onEvent(JSON.parse(nativeEvent.data) as PlayerEvent)}
+      onMessage={({ nativeEvent }) => {
+        const event = playerEventIn(nativeEvent.data);
+        if (event) onEvent(event);
+      }}
       onError={fail}
       onRenderProcessGone={fail}
       onContentProcessDidTerminate={fail}

@@ -11,7 +11,7 @@ import { Linking, Platform } from 'react-native';
 import type { Notifier } from '../device/localReminders';
 import type { ReminderPermission } from '../device/reminders';
 
-const CHANNEL = { id: 'review', name: '복습 알림' };
+const CHANNEL = { id: 'review', name: '복습 알림', sound: 'default' };
 
 async function permission(): Promise<ReminderPermission> {
   const { authorizationStatus, android } = await notifee.getNotificationSettings();
@@ -48,8 +48,10 @@ export const notifeeNotifier = (): Notifier => ({
   onOpened: taps(),
 
   async openSettings() {
-    const isLate = (await permission()) === 'inexact';
-    await (isLate ? notifee.openAlarmPermissionSettings() : Linking.openSettings());
+    if ((await permission()) === 'inexact') return notifee.openAlarmPermissionSettings();
+    // Android reports "denied" also when it has never asked, and then its own dialog is enough.
+    await notifee.requestPermission();
+    if ((await permission()) === 'denied') await Linking.openSettings();
   },
 
   async replacePending(reminders, isExact) {
@@ -61,6 +63,7 @@ export const notifeeNotifier = (): Notifier => ({
       : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
     const android = {
       channelId: CHANNEL.id,
+      sound: CHANNEL.sound,
       smallIcon: 'ic_notification',
       color: palettes.light.action,
       pressAction: { id: 'default' },

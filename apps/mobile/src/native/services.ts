@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { login } from '@react-native-seoul/kakao-login';
 import { memoize } from 'es-toolkit/function';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import Config from 'react-native-config';
 import { createMMKV } from 'react-native-mmkv';
@@ -35,6 +35,7 @@ export function phoneServices(): Services {
     signInToKakao: kakaoKey ? async () => (await login()).accessToken : undefined,
     VideoPlayer: YouTubePlayer,
     TimePicker: SystemTimePicker,
+    applyTheme: theme => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     hideSplash: () => void BootSplash.hide({ fade: true }),
   };
 }

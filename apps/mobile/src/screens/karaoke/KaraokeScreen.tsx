@@ -85,7 +85,7 @@ export function KaraokeScreen() {
           onChange={setChain}
         />
       </View>
-      <Loaded query={query} offlineDetail="신곡을 보려면 연결이 필요해요.">
+      <Loaded query={query} offlineDetail="신곡을 보려면 연결이 필요해요." hasArtwork={false}>
         {({ pages }) => (
           <ReleaseList
             key={steps.title + chain}

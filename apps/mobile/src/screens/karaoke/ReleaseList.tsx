@@ -61,7 +61,7 @@ export function ReleaseList({ releases, today, isLoadingMore, onEndReached }: Pr
       )}
       onEndReached={onEndReached}
       onEndReachedThreshold={1.5}
-      ListFooterComponent={isLoadingMore ? <Skeleton hasArtwork /> : null}
+      ListFooterComponent={isLoadingMore ? <Skeleton hasArtwork={false} /> : null}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <View className="bg-quiet px-4 py-2">

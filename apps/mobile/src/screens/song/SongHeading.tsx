@@ -19,7 +19,7 @@ export function SongHeading({ song }: { song: SongDetail }) {
           </View>
         )}
       </View>
-      <SetListToggle song={song} />
+      <SetListToggle isLabelled song={song} />
     </View>
   );
 }

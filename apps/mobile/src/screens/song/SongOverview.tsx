@@ -1,12 +1,12 @@
 import { GRADE_LOOKS } from '@hansojeol/design/card';
-import { eligibleLemmas, JLPT_LEVELS, type Comprehension, type SongDetail } from '@hansojeol/study';
+import { eligibleLemmas, JLPT_LEVELS, type SongDetail } from '@hansojeol/study';
 import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { Choice } from '../../components/Choice';
+import { ComprehensionBar } from '../../components/ComprehensionBar';
 import { Emblem } from '../../components/Emblem';
-import { Meter } from '../../components/Meter';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useComprehension } from '../../hooks/useComprehension';
@@ -19,16 +19,11 @@ const LEVELS = [
   ...JLPT_LEVELS.filter(level => level !== 'none').map(level => ({ value: level, label: level })),
 ];
 
-function progressText({ total, understood, next }: Comprehension) {
-  const known = `${total}단어 중 ${understood}개를 알아요`;
-  return next ? `${known} · ${GRADE_LOOKS[next.grade].name}까지 ${next.wordsNeeded}개` : known;
-}
-
 function Understanding({ song }: { song: SongDetail }) {
   const { navigate } = useNavigation();
   const comprehension = useComprehension(useMemo(() => eligibleLemmas(song.lines), [song]));
   const isStarted = useAppSelector(state => state.study.tables.study.has(song.id));
-  const { percent, growingPercent, grade } = comprehension;
+  const { percent, grade } = comprehension;
   return (
     <View className="gap-1.5">
       <View className="flex-row flex-wrap items-center gap-x-2">
@@ -49,10 +44,10 @@ function Understanding({ song }: { song: SongDetail }) {
           onPress={() => navigate('SongWords', { songId: song.id })}
         />
       </View>
-      <Meter percent={percent ?? 0} growingPercent={growingPercent} />
-      <Text variant="caption" tone="muted">
-        {isStarted ? progressText(comprehension) : '모르는 단어를 눌러서 복습에 담아 보세요.'}
-      </Text>
+      <ComprehensionBar
+        comprehension={comprehension}
+        prompt={isStarted ? undefined : '모르는 단어를 눌러서 복습에 담아 보세요.'}
+      />
     </View>
   );
 }

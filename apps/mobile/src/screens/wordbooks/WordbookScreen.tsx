@@ -8,9 +8,9 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Choice, type Option } from '../../components/Choice';
+import { ComprehensionBar } from '../../components/ComprehensionBar';
 import { EmptyState } from '../../components/EmptyState';
 import { Figure } from '../../components/Figure';
-import { Meter } from '../../components/Meter';
 import { PushedScreen } from '../../components/Screen';
 import { StudyMenu } from '../../components/StudyMenu';
 import { Text } from '../../components/Text';
@@ -33,15 +33,15 @@ const byLevel = (a: ReviewItem, b: ReviewItem) =>
 
 function Overview({ song, items, isStopped }: Wordbook) {
   const { navigate } = useNavigation();
-  const { percent, growingPercent } = useComprehension(song.lemmas);
+  const comprehension = useComprehension(song.lemmas);
   const [order, setOrder] = useFilter('wordOrder');
   return (
     <View className="gap-3 border-b border-quiet px-4 pb-1 pt-5">
       <View className="flex-row">
-        <Figure label="이해도" value={percentText(percent)} />
+        <Figure label="이해도" value={percentText(comprehension.percent)} />
         <Figure label={isStopped ? '쉬고 있는 단어' : '담은 단어'} value={`${items.length}개`} />
       </View>
-      <Meter percent={percent ?? 0} growingPercent={growingPercent} />
+      <ComprehensionBar comprehension={comprehension} />
       <View className="mt-2 flex-row gap-2">
         <Button
           look="quiet"

@@ -4,7 +4,10 @@ import { queueDisk, type Queued } from './queueDisk';
 import { rowsDisk } from './rowsDisk';
 
 /** One learner's storage. A guest has one too, for settings and recent searches. */
-export function learnerDisk({ openStorage, clock }: Services, userId = 'guest') {
+export function learnerDisk(
+  { openStorage, clock }: Pick<Services, 'openStorage' | 'clock'>,
+  userId = 'guest',
+) {
   // MMKV may discard a whole damaged file, so the queue has a file of its own.
   const queue = queueDisk(openStorage(`queue.v1.${userId}`));
   const rows = rowsDisk(openStorage(`rows.v1.${userId}`));

@@ -2,7 +2,7 @@ import type { Session } from '@hansojeol/study';
 import type { Services } from '../../device/services';
 import { readJson, writeJson } from './json';
 
-export function sessionDisk({ openStorage }: Services) {
+export function sessionDisk({ openStorage }: Pick<Services, 'openStorage'>) {
   const store = openStorage('session.v1');
   return {
     load(): Session | null {

@@ -11,7 +11,7 @@ interface Opened {
 }
 
 /** Lyrics for reading offline, shared by every account on the phone. */
-export function songDisk({ openStorage, clock }: Services) {
+export function songDisk({ openStorage, clock }: Pick<Services, 'openStorage' | 'clock'>) {
   const store = openStorage('content.v1');
 
   const list = () =>

@@ -1,0 +1,16 @@
+const UNCOMPILED = [
+  '(@react-native|react-native)[^/]*',
+  '@(react-navigation|gorhom|shopify|reduxjs)',
+  'nativewind|lucide-react-native|uuid|immer|react-redux|react-error-boundary|standard-navigation',
+];
+
+export default {
+  preset: '@react-native/jest-preset',
+  roots: ['test/screens'],
+  resolver: './test/screens/support/resolver.cjs',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+  setupFilesAfterEnv: ['./test/screens/support/setup.ts'],
+  transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }] },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
+  testTimeout: 120_000,
+};
