@@ -35,6 +35,17 @@ describe('bringing lyrics in', () => {
     expect(await editor.open(draft)).toEqual(draft);
   });
 
+  test('a chorus that the lyrics translate once is translated everywhere', async () => {
+    const { lines } = await editor.paste(
+      '夢を見た',
+      '꿈을 꿨다',
+      '朝が来る',
+      '아침이 온다',
+      '夢を見た',
+    );
+    expect(lines[2].translationKo).toBe('꿈을 꿨다');
+  });
+
   test('pasting again keeps the work on unchanged lines, and can be undone', async () => {
     let draft = await editor.paste('夢を見た', '朝が来る', '夢を見た', '雨が降る');
     draft = await editor.edit(draft, '夢', { word: { meaningKo: '단꿈' } });

@@ -133,7 +133,7 @@ describe('words', () => {
     expect([sung(unknown), sung(dream)]).toEqual(['ちみ', 'ゆめ']);
   });
 
-  test('options leave out the present word, and take a level from another dictionary', () => {
+  test('options list each word once, and take a level from another dictionary', () => {
     const listed = (lemma, reading, meaningKo, jlpt) => ({
       source: '사전',
       lemma,
@@ -146,7 +146,7 @@ describe('words', () => {
         listed('明日', 'あした', '내일', 'N5'),
         listed('明日', 'あす', '내일', 'N4'),
       ]),
-    ).toMatchObject([{ source: '분석기', word: { reading: 'あす' } }]);
+    ).toMatchObject([{ source: '지금' }, { source: '분석기', word: { reading: 'あす' } }]);
     const [option] = optionsFor(unknown, [
       listed('魑魅', 'ちみ', '도깨비', null),
       listed('魑魅', 'ちみ', null, 'N1'),

@@ -17,7 +17,7 @@ function predecessors(before: AnalysedLine[], texts: string[]) {
 
 /**
  * New lyrics, with the work already done on the lines that did not change. A translation or
- * times that come with the new lyrics win.
+ * times that come with the new lyrics win. A chorus that is translated once is so everywhere.
  */
 export function carryOver(before: AnalysedLine[], fresh: AnalysedLine[]): AnalysedLine[] {
   const known = new Map(before.map(line => [line.text, line]));
@@ -32,6 +32,8 @@ export function carryOver(before: AnalysedLine[], fresh: AnalysedLine[]): Analys
   return fresh.map((line, index) => {
     const same = continued[index] ?? known.get(texts[index] ?? '') ?? line;
     const { startMs, endMs } = (!isTimed && continued[index]) || line;
-    return { ...same, translationKo: line.translationKo || same.translationKo, startMs, endMs };
+    const repeat = fresh.find(other => other.text === line.text && other.translationKo) ?? line;
+    const translationKo = line.translationKo || same.translationKo || repeat.translationKo;
+    return { ...same, translationKo, startMs, endMs };
   });
 }

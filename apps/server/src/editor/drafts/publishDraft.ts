@@ -3,6 +3,7 @@ import { Refusal } from '@hansojeol/study';
 import { eq } from 'drizzle-orm';
 import { omitBy } from 'es-toolkit';
 import { publishSong } from '../../catalog/publish';
+import { lockCatalogue } from '../../catalog/saveSong';
 import type { SongRecord } from '../../catalog/songRecord';
 import { songDetail } from '../../catalog/songs';
 import { songs } from '../../catalog/tables';
@@ -52,10 +53,11 @@ export async function publishDraft({ db, desk }: Services, turn: Turn, overwrite
   );
   const [blocker] = draftBlockers(draft.details, lines);
   if (blocker) throw new Refusal('invalid', blocker.message);
-  // Indexing needs the analyser, which should not be loading while the song is locked.
+  // Indexing needs the analyser, which should not be loading while the catalogue is locked.
   await desk.worker.run('warmUp');
 
   return db.transaction(async tx => {
+    await lockCatalogue(tx);
     const songId = draft.songId ?? (await songIdByName(tx, draft.details));
     const warning = songId && (await overwriteWarning(tx, draft, songId));
     if (warning && !overwrite) return { warning };

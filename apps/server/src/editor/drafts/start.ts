@@ -5,6 +5,7 @@ import type { Queries } from '../../database/connect';
 import { only } from '../../database/only';
 import type { Services } from '../../services';
 import { allOwnEntries } from '../lexicon/entries';
+import { addDraft } from './store';
 import { drafts } from './tables';
 import type { Details } from './wire';
 
@@ -27,9 +28,7 @@ export async function draftFromLyrics(
   lyrics: Uint8Array | string,
 ) {
   const lines = await desk.worker.run('analyseLyrics', lyrics, await allOwnEntries(db));
-  return only(
-    await db.insert(drafts).values({ details: NO_DETAILS, lines, updatedBy: editor }).returning(),
-  );
+  return addDraft(db, { details: NO_DETAILS, lines, updatedBy: editor });
 }
 
 /** The lines that learners see or, if the song was taken down, its latest. */

@@ -1,6 +1,8 @@
 import { Refusal } from '@hansojeol/study';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { Queries } from '../../database/connect';
+import { only } from '../../database/only';
 import { drafts } from './tables';
 
 export type DraftRow = typeof drafts.$inferSelect;
@@ -14,6 +16,14 @@ export interface Turn {
 
 export const isAt = ({ id, revision }: Pick<Turn, 'id' | 'revision'>) =>
   and(eq(drafts.id, id), eq(drafts.revision, revision));
+
+// The lines are nearly all of a row, and whoever writes them has them already.
+const withoutLines = omit(getTableColumns(drafts), ['lines']);
+
+export async function addDraft(db: Queries, draft: typeof drafts.$inferInsert): Promise<DraftRow> {
+  const added = await db.insert(drafts).values(draft).returning(withoutLines);
+  return { ...only(added), lines: draft.lines };
+}
 
 export async function findDraft(db: Queries, id: string): Promise<DraftRow> {
   const [draft] = await db.select().from(drafts).where(eq(drafts.id, id));
@@ -36,7 +46,7 @@ export async function draftFor(db: Queries, turn: Turn): Promise<DraftRow> {
 export async function changeDraft(
   db: Queries,
   turn: Turn,
-  changes: Partial<Pick<DraftRow, 'details' | 'lines' | 'replacedLines'>>,
+  changes: Pick<DraftRow, 'lines'> & Partial<Pick<DraftRow, 'details' | 'replacedLines'>>,
 ): Promise<DraftRow> {
   const [changed] = await db
     .update(drafts)
@@ -48,9 +58,9 @@ export async function changeDraft(
       updatedAt: sql`now()`,
     })
     .where(isAt(turn))
-    .returning();
+    .returning(withoutLines);
   if (!changed) throw overtaken(await findDraft(db, turn.id), turn);
-  return changed;
+  return { ...changed, lines: changes.lines };
 }
 
 export async function removeDraft(db: Queries, turn: Turn) {

@@ -83,9 +83,6 @@
   > .button {
     flex: 1;
   }
-  > [role='group'] {
-    width: 100%;
-  }
 }
 
 @keyframes hide-label {

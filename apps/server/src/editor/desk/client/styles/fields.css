@@ -26,6 +26,16 @@ textarea {
   }
 }
 
+select {
+  padding-right: 30px;
+  background:
+    linear-gradient(45deg, transparent 50%, var(--faint) 50%) right 17px center / 5px 5px no-repeat,
+    linear-gradient(135deg, var(--faint) 50%, transparent 50%) right 12px center / 5px 5px no-repeat
+      var(--surface);
+  text-overflow: ellipsis;
+  appearance: none;
+}
+
 .field textarea[rows] {
   padding: 12px 14px;
   line-height: 24px;
@@ -142,9 +152,4 @@ input[type='checkbox'] {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
   gap: 24px 20px;
-}
-.thirds {
-  display: grid;
-  grid-template-columns: repeat(3, 1fr);
-  gap: 8px;
 }

@@ -204,7 +204,7 @@ strong.headword {
   }
   td select {
     min-height: 34px;
-    padding: 0 6px;
+    padding-block: 0;
     border-radius: var(--radius-chip);
     font-size: 13px;
   }

@@ -68,6 +68,7 @@
   padding: 28px 20px;
   color: var(--muted);
   text-align: center;
+  text-wrap: balance;
 
   > .icon {
     width: 28px;

@@ -1,4 +1,7 @@
 .cue-sheet {
+  /* The selected line shows where the keyboard is. */
+  outline: 0;
+
   li {
     min-height: 46px;
     padding: 6px 8px;
@@ -18,6 +21,7 @@
   }
   time {
     width: 54px;
+    text-align: center;
     color: var(--muted);
     font-weight: 600;
     white-space: nowrap;

@@ -102,3 +102,49 @@ rt {
     width: 124px;
   }
 }
+
+.cuts {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: center;
+  gap: 4px 2px;
+  width: 100%;
+  margin-top: 4px;
+  font-size: 20px;
+
+  button {
+    width: 24px;
+    height: 36px;
+    border-radius: var(--radius-chip);
+    background: var(--quiet);
+    color: var(--faint);
+    font-size: 14px;
+    outline-offset: 0;
+  }
+  button:hover {
+    background: var(--action-tint);
+    color: var(--action);
+  }
+}
+
+/* Each field is at least as wide as its text, so a long reading takes a row of its own. */
+.spellings {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 10px 8px;
+
+  .field {
+    flex: auto;
+    min-width: 96px;
+  }
+  input {
+    field-sizing: content;
+  }
+
+  @supports not (field-sizing: content) {
+    .field {
+      flex-basis: 0;
+    }
+  }
+}

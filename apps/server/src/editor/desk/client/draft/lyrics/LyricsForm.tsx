@@ -1,21 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type DragEvent } from 'react';
+import type { DragEvent } from 'react';
 import { Button } from '../../kit/Button';
 import { Field } from '../../kit/Field';
 import { FileButton } from '../../kit/FileButton';
 import { Form } from '../../kit/Form';
 import { useKeys } from '../../kit/useKeys';
+import { useUnsentText } from '../../kit/useUnsentText';
 
 const carriesFile = (event: DragEvent) => event.dataTransfer.types.includes('Files');
 
 interface Props {
+  draftId?: string;
   initial?: string;
   bringIn(lyrics: string | File): Promise<unknown>;
 }
 
-export function LyricsForm({ initial = '', bringIn }: Props) {
-  const [text, setText] = useState(initial);
-  const { mutate, isPending, error } = useMutation({ mutationFn: bringIn });
+export function LyricsForm({ draftId = 'new', initial = '', bringIn }: Props) {
+  const { text, setText, forget } = useUnsentText(draftId, initial);
+  const { mutate, isPending, error } = useMutation({ mutationFn: bringIn, onSuccess: forget });
   const send = (lyrics: string | File = text) => isPending || mutate(lyrics);
   useKeys({ 'Mod+Enter': () => send() });
 
@@ -37,7 +39,7 @@ export function LyricsForm({ initial = '', bringIn }: Props) {
         hint="일반 텍스트, 원문·발음·해석 세 줄 형식, LRC, SRT, VTT를 알아서 구분해요."
         error={error?.message}
         lang="ja"
-        rows={15}
+        rows={13}
         autoFocus
         value={text}
         onChange={setText}

@@ -50,7 +50,7 @@ export function LyricsStep({ draft, session }: StepProps) {
           <Problem error={undo.error} />
         </Notice>
       )}
-      <LyricsForm key={written} initial={written} bringIn={replace} />
+      <LyricsForm key={written} draftId={draft.id} initial={written} bringIn={replace} />
     </StepPage>
   );
 }

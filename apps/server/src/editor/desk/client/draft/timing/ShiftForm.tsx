@@ -6,7 +6,13 @@ import type { Timing } from './useTiming';
 
 const SECONDS = /^[+-]?(\d{1,3}(\.\d*)?|\.\d+)$/;
 
-export function ShiftForm({ timing, lineCount }: { timing: Timing; lineCount: number }) {
+interface Props {
+  timing: Timing;
+  lineCount: number;
+  onDone(): void;
+}
+
+export function ShiftForm({ timing, lineCount, onDone }: Props) {
   const [typed, setTyped] = useState('');
   const [error, setError] = useState<string>();
   const hasLine = timing.cursor < lineCount;
@@ -15,7 +21,9 @@ export function ShiftForm({ timing, lineCount }: { timing: Timing; lineCount: nu
     const seconds = typed.normalize('NFKC').trim();
     const isNumber = SECONDS.test(seconds);
     setError(isNumber ? undefined : '2.5나 -1처럼 숫자로 써 주세요.');
-    if (isNumber) timing.shift(Math.round(Number(seconds) * 1000));
+    if (!isNumber) return;
+    timing.shift(Math.round(Number(seconds) * 1000));
+    onDone();
   }
 
   return (

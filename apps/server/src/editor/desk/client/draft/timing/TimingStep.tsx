@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { outOfOrder, videoOf } from '../../../../drafts/blockers';
 import { Button } from '../../kit/Button';
 import { keepInView } from '../../kit/keepInView';
@@ -29,6 +30,9 @@ export function TimingStep({ draft, session }: StepProps) {
   const sung = player.isReady ? sungAt(lines, player.sampledMs) : -1;
   const early = outOfOrder(lines);
 
+  const sheet = useRef<HTMLOListElement>(null);
+  useEffect(() => sheet.current?.focus({ preventScroll: true }), []);
+
   useKeys(
     {
       Space: event => event.repeat || timing.stamp(),
@@ -51,7 +55,12 @@ export function TimingStep({ draft, session }: StepProps) {
   return (
     <div className="split">
       <div className="main-pane">
-        <ol className="lines cue-sheet scrolling" aria-label="줄마다 시작하는 시간" tabIndex={0}>
+        <ol
+          ref={sheet}
+          className="lines cue-sheet scrolling"
+          aria-label="줄마다 시작하는 시간"
+          tabIndex={0}
+        >
           {lines.map(({ text, startMs, endMs }, index) => (
             <li
               key={index}
@@ -60,7 +69,7 @@ export function TimingStep({ draft, session }: StepProps) {
               data-sung={index === sung}
               onClick={() => timing.select(index)}
             >
-              <time>{startMs === null ? '–:––.–' : clockText(startMs)}</time>
+              <time>{startMs === null ? '–' : clockText(startMs)}</time>
               <p className="grow" lang="ja">
                 {text}
               </p>
@@ -93,7 +102,7 @@ export function TimingStep({ draft, session }: StepProps) {
       </div>
       <section className="side-pane stack" aria-label="영상">
         <PlayerPanel draft={draft} hasVideo={videoId !== null} player={player} timing={timing} />
-        <ShiftForm timing={timing} lineCount={lines.length} />
+        <ShiftForm timing={timing} lineCount={lines.length} onDone={() => sheet.current?.focus()} />
       </section>
     </div>
   );

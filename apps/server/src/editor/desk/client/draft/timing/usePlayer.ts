@@ -63,7 +63,7 @@ export function usePlayer(videoId: string | null) {
     frame,
     rate,
     sampledMs,
-    isPlaying,
+    isPlaying: isPlaying && Boolean(player),
     isReady: Boolean(player),
     hasFailed: outcome === 'failed',
     retry: () => setAttempt(attempt + 1),

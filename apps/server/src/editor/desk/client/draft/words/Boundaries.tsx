@@ -1,5 +1,5 @@
 import { BRACKETED_KANA } from '@hansojeol/lyrics/japanese';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import type { DraftToken } from '../../../../drafts/wire';
 import { Button } from '../../kit/Button';
 
@@ -37,17 +37,20 @@ export function Boundaries({ token: { written }, next, onEdit }: Props) {
         이 줄 다시 분석
       </Button>
       {isSplitting && (
-        <div className="inline wrap" role="group" aria-label="나눌 자리">
-          {cuts.map(offset => (
-            <Button
-              key={offset}
-              small
-              lang="ja"
-              autoFocus={offset === cuts[0]}
-              onClick={() => onEdit({ type: 'split', offset })}
-            >
-              {written.slice(0, offset)} / {written.slice(offset)}
-            </Button>
+        <div className="cuts" role="group" aria-label="나눌 자리" lang="ja">
+          {written.slice(0, cuts[0])}
+          {cuts.map((offset, nth) => (
+            <Fragment key={offset}>
+              <button
+                type="button"
+                aria-label={`${written.slice(0, offset)} 뒤에서 나누기`}
+                autoFocus={nth === 0}
+                onClick={() => onEdit({ type: 'split', offset })}
+              >
+                /
+              </button>
+              {written.slice(offset, cuts[nth + 1])}
+            </Fragment>
           ))}
         </div>
       )}

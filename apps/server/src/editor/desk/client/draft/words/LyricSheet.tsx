@@ -1,9 +1,10 @@
 import { Fragment } from 'react';
 import type { DraftLine } from '../../../../drafts/wire';
+import { keepFocus } from '../../kit/keepFocus';
 import { keepInView } from '../../kit/keepInView';
 import { RepeatTag } from '../RepeatTag';
 import { Furigana } from './Furigana';
-import { concernOf, type Place } from './stops';
+import { concernOf, isSamePlace, type Place } from './stops';
 
 const CONCERN_NAMES = { missing: '뜻 없음', doubtful: '확인 필요' };
 
@@ -21,7 +22,7 @@ export const LyricSheet = ({ lines, selected, onSelect }: Props) => (
         <div className="grow">
           <p className="sung" lang="ja">
             {tokens.map((word, token) => {
-              const isSelected = selected?.line === line && selected.token === token;
+              const isSelected = isSamePlace({ line, token }, selected);
               const concern = concernOf(word);
               return (
                 <Fragment key={word.charStart}>
@@ -34,6 +35,7 @@ export const LyricSheet = ({ lines, selected, onSelect }: Props) => (
                     aria-current={isSelected}
                     title={concern ? CONCERN_NAMES[concern] : word.meaningKo}
                     data-concern={concern}
+                    onMouseDown={keepFocus}
                     onClick={() => onSelect({ line, token })}
                   >
                     <Furigana token={word} />

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Word } from '../../../../drafts/wire';
+import { keepFocus } from '../../kit/keepFocus';
 import { useKeys } from '../../kit/useKeys';
 import type { WordOption } from './wordOptions';
 
@@ -26,6 +27,7 @@ export function OptionList({ options, word: current, onChoose }: Props) {
             type="button"
             aria-pressed={isEqual(word, current)}
             onClick={() => onChoose(word)}
+            onMouseDown={keepFocus}
           >
             <kbd>{index + 1}</kbd>
             <span className="grow">

@@ -23,7 +23,7 @@ import { useSettled } from '../../kit/useSettled';
 import { LEVEL_NAMES } from '../../kit/wording';
 import { Boundaries } from './Boundaries';
 import { OptionList } from './OptionList';
-import type { Place } from './stops';
+import { isSamePlace, type Place } from './stops';
 import { WordHeading } from './WordHeading';
 import { optionsFor, usualScope, withChanges, wordOf } from './wordOptions';
 
@@ -55,6 +55,7 @@ export function WordForm({ place, token, next, editing }: Props) {
   const same = suggestions.find(({ meaningKo, pos }) => pos && meaningKo === token.meaningKo);
   const pos = chosenPos ?? (same ?? listed)?.pos ?? likelyPartOfSpeech({ ...token, ...word });
 
+  const isApplied = editing.isSuccess && isSamePlace(editing.variables, place);
   const change = (changes: Partial<Word>) => setWord(withChanges(token, word, changes));
   const send = (edit: WordEdit) => editing.isPending || editing.mutate(edit);
 
@@ -73,9 +74,9 @@ export function WordForm({ place, token, next, editing }: Props) {
 
   return (
     <Form onSubmit={apply}>
-      <WordHeading token={token} isApplied={editing.isSuccess} />
+      <WordHeading token={token} isApplied={isApplied} />
       <Field label="뜻" autoFocus {...text('meaningKo')} />
-      <div className="thirds">
+      <div className="spellings">
         <Field label="부르는 소리" lang="ja" {...text('reading')} />
         <Field label="기본형" lang="ja" {...text('lemma')} />
         <Field label="기본형 읽기" lang="ja" {...text('lemmaReading')} />

@@ -34,13 +34,13 @@ export function WordsStep({ draft: { id, lines }, session }: StepProps) {
       const changed = await session.change(revision =>
         parseResponse(draftApi.words.$post({ param: { id }, json: { revision, edit } })),
       );
-      if (movesOn) select(placeAfter(stopsIn(changed.lines), edit));
+      if (movesOn) setPlace(placeAfter(stopsIn(changed.lines), edit));
       if (edit.type === 'reset') setPlace({ line: edit.line, token: 0 });
     },
   });
 
   function select(next?: Place) {
-    editing.reset();
+    if (!editing.isPending) editing.reset();
     setPlace(next);
   }
 

@@ -26,6 +26,8 @@ export const stopsIn = (lines: DraftLine[]) =>
 
 const order = (a: Place, b: Place) => a.line - b.line || a.token - b.token;
 
+export const isSamePlace = (a: Place, b?: Place) => b !== undefined && order(a, b) === 0;
+
 /** Both go round at the ends of the song. */
 export const placeAfter = (places: Place[], from?: Place) =>
   places.find(place => from && order(place, from) > 0) ?? places[0];

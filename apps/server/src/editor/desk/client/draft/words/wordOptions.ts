@@ -33,7 +33,7 @@ export function withChanges(token: DraftToken, word: Word, changes: Partial<Word
   return { ...word, ...both, ...changes };
 }
 
-/** What else the word could be: the analyser's alternatives, then what the dictionaries say. */
+/** Where there is a choice: the word as it is, the analyser's alternatives, and the dictionaries'. */
 export function optionsFor(token: DraftToken, suggestions: Suggestion[]): WordOption[] {
   const current = wordOf(token);
   const alternatives = (token.doubt?.alternatives ?? []).map(other => ({
@@ -52,6 +52,8 @@ export function optionsFor(token: DraftToken, suggestions: Suggestion[]): WordOp
     }),
     source,
   }));
+  const present = token.meaningKo ? [{ word: current, source: '지금' }] : [];
   const others = [...alternatives, ...listed].filter(({ word }) => !isEqual(word, current));
-  return uniqWith(others, (a, b) => isEqual(a.word, b.word)).slice(0, MOST_OPTIONS);
+  const options = others.length > 0 ? [...present, ...others] : [];
+  return uniqWith(options, (a, b) => isEqual(a.word, b.word)).slice(0, MOST_OPTIONS);
 }
