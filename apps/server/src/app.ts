@@ -30,7 +30,5 @@ export const createApp = (services: Services, deskServices = services) =>
     .route('/', feedbackRoutes(services))
     .route('/', deskRoutes(deskServices))
     .route('/', pageRoutes(services))
-    .notFound(() => {
-      throw new Refusal('not_found', '없는 주소예요.');
-    })
-    .onError(answerError(services.log));
+    .notFound(c => answerError(c, new Refusal('not_found', '없는 주소예요.'), services.log))
+    .onError((error, c) => answerError(c, error, services.log));

@@ -10,38 +10,30 @@ import {
   TAGLINE,
 } from '@hansojeol/design/card';
 import { partsOf } from '@hansojeol/study';
-import { html, raw } from 'hono/html';
+import { html } from 'hono/html';
+import { layout, type Html } from '../pages/layout';
 import { pageStyle } from './pageStyle';
 import { publicName } from './publicName';
 import type { SharedCard } from './sharedCard';
 import { shareOf } from './shares';
 
-type Html = ReturnType<typeof html>;
-
 const onStage = (title: string, content: Html, head?: Html) =>
-  html`<!doctype html>
-    <html lang="ko">
-      <head>
-        <meta charset="utf-8" />
-        <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <meta name="theme-color" content="${STAGE.background}" />
-        <meta name="robots" content="noindex" />
-        <title>${title} | 한소절</title>
-        ${head}
-        <style>
-          ${raw(pageStyle)}
-        </style>
-      </head>
-      <body>
-        <main>
-          ${content}
-          <footer>
-            <b>한소절</b>
-            <p class="quiet">${TAGLINE}</p>
-          </footer>
-        </main>
-      </body>
-    </html>`;
+  layout({
+    title,
+    head: html`
+      <meta name="theme-color" content="${STAGE.background}" />
+      <meta name="robots" content="noindex" />
+      ${head}
+    `,
+    style: pageStyle,
+    body: html`<main>
+      ${content}
+      <footer>
+        <b>한소절</b>
+        <p class="quiet">${TAGLINE}</p>
+      </footer>
+    </main>`,
+  });
 
 function describe(card: SharedCard) {
   const subject = card.artist ? `${card.title} - ${card.artist}` : card.title;

@@ -1,11 +1,10 @@
 import { CARD_RADIUS, CARD_SIZE, STAGE } from '@hansojeol/design/card';
-import { themeCss } from '../pages/themeCss';
 
 const { width, height } = CARD_SIZE;
 const corner = (side: number) => `${((100 * CARD_RADIUS) / side).toFixed(2)}%`;
 
 // One title is not worth the Japanese font's megabytes, so the phone's own face sets its kanji.
-export const pageStyle = `${themeCss}
+export const pageStyle = `
 :root{color-scheme:dark}
 body{background:${STAGE.background};color:${STAGE.text};text-align:center;line-height:1.5}
 [lang=ja]{font-family:inherit}

@@ -21,12 +21,6 @@ const signatureUpload = field.exactly({ png: string().required() });
 /** No cache may reuse an answer without asking, or a deleted account's card would linger in it. */
 const ALWAYS_ASK = { 'Cache-Control': 'no-cache' };
 
-const PAGE_HEADERS = {
-  ...ALWAYS_ASK,
-  'Content-Security-Policy':
-    "default-src 'none'; img-src 'self'; font-src 'self'; style-src 'unsafe-inline'",
-};
-
 const isImageName = (name: string): name is CardImageName => Object.hasOwn(RENDITIONS, name);
 
 export function cardRoutes(services: Services) {
@@ -52,7 +46,7 @@ export function cardRoutes(services: Services) {
     )
     .get('/c/:slug{\\w+}', async (c, next) => {
       const card = await findCard(c.req.param('slug'));
-      return card ? c.html(cardPage(card, publicUrl), 200, PAGE_HEADERS) : next();
+      return card ? c.html(cardPage(card, publicUrl), 200, ALWAYS_ASK) : next();
     })
     .get('/c/:slug{\\w+}/signature.png', async c => {
       const png = await findSignature(db, c.req.param('slug'), c.req.query('v') ?? '');
@@ -72,5 +66,5 @@ export function cardRoutes(services: Services) {
         ? c.body(null, 304, headers)
         : c.body(await image.bytes(), 200, headers);
     })
-    .get('/c/*', c => c.html(missingCardPage(), 404, PAGE_HEADERS));
+    .get('/c/*', c => c.html(missingCardPage(), 404, ALWAYS_ASK));
 }

@@ -2,6 +2,7 @@ import { inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { isSpent } from '../accounts/sessions';
 import { sessions, signInCodes } from '../accounts/tables';
+import { deskSessions } from '../editor/access/tables';
 import { rateLimits } from '../limits/tables';
 import type { Services } from '../services';
 import { BATCH_ROWS } from './bulk';
@@ -26,6 +27,7 @@ export async function sweep({ db, now }: Pick<Services, 'db' | 'now'>) {
   const present = new Date(now());
   await deleteAll(db, signInCodes, lt(signInCodes.expiresAt, present));
   await deleteAll(db, sessions, isSpent(now()));
+  await deleteAll(db, deskSessions, lt(deskSessions.expiresAt, present));
   await deleteAll(db, rateLimits, lt(rateLimits.expire, now()));
 }
 

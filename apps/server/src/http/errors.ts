@@ -1,5 +1,5 @@
 import { Refusal, type RefusalBody, type RefusalCode } from '@hansojeol/study';
-import type { Context, ErrorHandler } from 'hono';
+import type { Context } from 'hono';
 import { HTTPException } from 'hono/http-exception';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
@@ -46,9 +46,7 @@ export function refuse(c: Context, error: Error, log: Logger): Refusal {
   return refusal;
 }
 
-export const answerError =
-  (log: Logger): ErrorHandler =>
-  (error, c) => {
-    const { code, message } = refuse(c, error, log);
-    return c.json({ error: { code, message } } satisfies RefusalBody);
-  };
+export function answerError(c: Context, error: Error, log: Logger) {
+  const { code, message } = refuse(c, error, log);
+  return c.json({ error: { code, message } } satisfies RefusalBody);
+}
