@@ -27,12 +27,10 @@ const tidy = (name: string) => name.normalize('NFC').trim();
 async function saveArtist(tx: Queries, name: string, aliases?: string[]) {
   const spelling = { name: tidy(name), nameKey: nameKey(name), matchKey: artistKeyOf(name) };
   const [former] = await tx.select().from(artists).where(eq(artists.nameKey, spelling.nameKey));
-  if (!former)
-    return tx
-      .insert(artists)
-      .values({ ...spelling, aliases })
-      .returning()
-      .then(only);
+  if (!former) {
+    const values = { ...spelling, aliases };
+    return only(await tx.insert(artists).values(values).returning());
+  }
 
   // An editor's spelling replaces a chain's, and then stays.
   const artist = await tx
@@ -41,6 +39,7 @@ async function saveArtist(tx: Queries, name: string, aliases?: string[]) {
     .where(eq(artists.id, former.id))
     .returning()
     .then(only);
+  // The new revisions also tell `indexSongs` which songs the new names must find.
   if (artist.name !== former.name || !isEqual(artist.aliases, former.aliases)) {
     await tx.update(songs).set({ revision: nextRevision }).where(eq(songs.artistId, artist.id));
   }
@@ -69,19 +68,16 @@ async function writeSong(
   const names = { ...details, artist: artist.name, artistAliases: artist.aliases };
   const id = songId ?? (namesake ?? (await findTwin(tx, names)))?.id;
   if (!id) {
-    return only(
-      await tx
-        .insert(songs)
-        .values({ ...values, titleHeads: headsWith([]) })
-        .returning(),
-    ).id;
+    const song = { ...values, titleHeads: headsWith([]) };
+    return only(await tx.insert(songs).values(song).returning()).id;
   }
 
   const [former] = await tx.select().from(songs).where(eq(songs.id, id));
   if (!former) throw noSuchSong();
   if (namesake && namesake.id !== id) {
-    if (!namesake.isImported)
+    if (!namesake.isImported) {
       throw new Refusal('conflict', '제목과 아티스트가 같은 노래가 이미 있어요.');
+    }
     await mergeSongs(tx, new Map([[namesake.id, id]]));
   }
   await tx

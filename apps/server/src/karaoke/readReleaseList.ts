@@ -55,8 +55,9 @@ function requiredColumns({ sheet, header, body }: Section, chain: Chain) {
   throw new Refusal('invalid', `${place}: ${cause} 없어요.`);
 }
 
-function readSection({ sheet, isLossy, header, body }: Section, { chain, date }: ListOptions) {
-  const columns = requiredColumns({ sheet, header, body }, chain);
+function readSection(section: Section, { chain, date }: ListOptions) {
+  const { sheet, isLossy, header, body } = section;
+  const columns = requiredColumns(section, chain);
   const givesMonths = /월$|month/i.test(textIn(header.cells, columns.date));
   function dateCell(cells: Cell[]) {
     const cell = cells[columns.date ?? -1] ?? '';

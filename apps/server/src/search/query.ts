@@ -4,11 +4,11 @@ import { looseKey } from '../catalog/nameKey';
 import { asTyped } from './keys';
 import {
   inHangul,
+  shortened,
   skeletonOf,
   soundOf,
   withFinalsSounded,
   withPlainConsonants,
-  shortened,
 } from './sounds';
 
 /** One thing that a query may mean. */
@@ -42,8 +42,9 @@ const shortSoundOf = (hangul: string) => shortened(soundOf(hangul));
 /** On the way to 요루니 a keyboard shows 요룬, on the way to 키미와 키미오, and romaji stops at `yorun`. */
 function unfinished(text: string): string[] {
   const romaji = /(?<=[aiueon] ?)[^aiueo\P{sc=Latin}]{1,3}$/iu.exec(text);
-  if (romaji)
+  if (romaji) {
     return [hangulOf(text.slice(0, romaji.index))].filter(stem => /^[가-힣]{2,}$/.test(stem));
+  }
   if (!/[가-힣]$/.test(text)) return [];
   const lastKey = asTyped(text).slice(-1);
   const stem = hangulOf(removeLastCharacter(text.slice(-1)));

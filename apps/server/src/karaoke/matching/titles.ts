@@ -6,8 +6,13 @@ const LAST_BRACKET =
   /[(（[【]((?:[^()（）[\]【】]|[(（[【][^()（）[\]【】]*[)）\]】])*)(?:[)）\]】]|(?<=\.\.))$/;
 const GUEST = /^(?:feat|ft|featuring|prod|produced|with|vo|cv)\b/i;
 const UNBRACKETED_GUEST = /(?<=[^a-z])(?:feat[. ]|ft\.|featuring ).*/i;
-const TIE_IN =
-  /(?<![A-Z])(?:OP|ED|OST|CM)(?![A-Za-z])|\b(?:op|ed|ost)$|主題歌|挿入歌|テーマ|ソング|アニメ|ドラマ|映画|劇場版|ゲーム|주제가|삽입곡|오프닝|엔딩|애니|드라마|영화|게임|["“「『]/;
+const TIE_IN_SIGNS = [
+  /(?<![A-Z])(?:OP|ED|OST|CM)(?![A-Za-z])|\b(?:op|ed|ost)$/,
+  /主題歌|挿入歌|テーマ|ソング|アニメ|ドラマ|映画|劇場版|ゲーム/,
+  /주제가|삽입곡|오프닝|엔딩|애니|드라마|영화|게임/,
+  /["“「『]/,
+];
+const isTieIn = (note: string) => TIE_IN_SIGNS.some(sign => sign.test(note));
 const VERSION =
   /(?<![a-z])(?:ver|version|(?:re)?mix|edit|size|live|acoustic|inst|instrumental|mr)\.?$|^(?:part|pt|vol|ver)\b|^[\dIVX ]+$|バージョン|ヴァージョン|サイズ|버전/i;
 /** TJ also names a show with no mark at all: 開眼(ヒプノシスマイク). Hiragana would be a reading. */
@@ -28,8 +33,8 @@ export function splitTitle(listed: string): { title: string; tieIn: string | nul
   const { before, inside } = bracket;
   const rest = splitTitle(before);
   const note = inside.normalize('NFKC');
-  if (GUEST.test(note) && !TIE_IN.test(note)) return rest;
-  if (!VERSION.test(note) && (TIE_IN.test(note) || SHOW_NAME.test(note))) {
+  if (GUEST.test(note) && !isTieIn(note)) return rest;
+  if (!VERSION.test(note) && (isTieIn(note) || SHOW_NAME.test(note))) {
     return { title: rest.title, tieIn: rest.tieIn ? `${rest.tieIn}, ${inside}` : inside };
   }
   return { title: rest.title + listed.slice(before.length), tieIn: rest.tieIn };
