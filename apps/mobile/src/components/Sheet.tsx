@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, use, useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
@@ -32,8 +33,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. */
-export function Sheet({ title, hidesTitle, onClose, children }: Props) {
+function PresentedSheet({ title, hidesTitle, onClose, children }: Props) {
   const modal = useRef<BottomSheetModal>(null);
   const insets = useSafeAreaInsets();
   const ceiling = use(SheetCeiling);
@@ -89,4 +89,13 @@ export function Sheet({ title, hidesTitle, onClose, children }: Props) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/**
+ * Open for as long as it is rendered. Sheets are drawn above the whole navigator, so one is
+ * hidden while another screen covers its own.
+ */
+export function Sheet(props: Props) {
+  const isScreenFocused = useIsFocused();
+  return isScreenFocused ? <PresentedSheet {...props} /> : null;
 }
