@@ -3,7 +3,7 @@ import { readClock } from '../../apps/mobile/src/store/actions/clock';
 import { dropDownloads } from '../../apps/mobile/src/store/actions/learner';
 import { retryRejected, undo } from '../../apps/mobile/src/store/actions/record';
 import { addToSetList } from '../../apps/mobile/src/store/actions/setList';
-import { cachedSong, fetchSong } from '../../apps/mobile/src/store/actions/songs';
+import { cachedSong, checkpoint, fetchSong } from '../../apps/mobile/src/store/actions/songs';
 import { MOST_CACHED_SONGS } from '../../apps/mobile/src/store/disk/songDisk';
 import { selectDueItems, selectItems } from '../../apps/mobile/src/store/selectors/words';
 import { memoryBackend, sessionFor } from '../fakes/backend';
@@ -108,6 +108,13 @@ test('dropping every download keeps the outbox', async () => {
   phone.dispatch(dropDownloads());
   await phone.sync();
   expect([phone.select(selectItems).length, reviewed()]).toEqual([2, ['夢']]);
+});
+
+test('no card is awarded before the first sync has downloaded the marked words', () => {
+  const secondPhone = phoneOn(backend, phone.state.account.session);
+  secondPhone.mark(song, '空');
+  secondPhone.dispatch(checkpoint([song.id]));
+  expect(secondPhone.state.study.tables.card.size).toBe(0);
 });
 
 test("the lyric cache drops its oldest songs, but never the set list's", async () => {

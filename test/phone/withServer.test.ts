@@ -175,6 +175,7 @@ describe('signatures', () => {
 
   async function withSignedCard() {
     const phone = await withQueuedReview();
+    await phone.sync();
     phone.dispatch(checkpoint([song.id]));
     const id = cardId({ kind: 'song', refId: song.id, grade: 'gold' });
     await phone.dispatch(signCard(id, await square('white')));

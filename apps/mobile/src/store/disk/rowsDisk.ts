@@ -2,10 +2,10 @@ import type { Row, RowKind, RowValues, SyncResponse } from '@hansojeol/study';
 import type { KeyValueStore } from '../../device/storage';
 import { readJson, writeJson } from './json';
 
-/** How far this phone has read. `more` is true between the pages of a long history. */
+/** How far this phone has read. `more` is true until the server has sent its last page. */
 export type Position = Pick<SyncResponse, 'cursor' | 'more'>;
 
-const START: Position = { cursor: 0, more: false };
+const INITIAL_POSITION: Position = { cursor: 0, more: true };
 
 /** The server's rows as last seen. All of it can be fetched again. */
 export function rowsDisk(store: KeyValueStore) {
@@ -34,7 +34,7 @@ export function rowsDisk(store: KeyValueStore) {
       for (const { kind, id, value } of rows) writeJson(store, `${kind}/${id}`, value);
     },
 
-    position: () => readJson<Position>(store, 'cursor') ?? START,
+    position: () => readJson<Position>(store, 'cursor') ?? INITIAL_POSITION,
     savePosition: ({ cursor, more }: Position) => writeJson(store, 'cursor', { cursor, more }),
 
     inbox: () => readJson<SyncResponse>(store, 'inbox'),
