@@ -7,7 +7,7 @@ const UNCOMPILED = [
 export default {
   preset: '@react-native/jest-preset',
   roots: ['test/screens'],
-  resolver: './test/screens/support/resolver.cjs',
+  resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['./test/screens/support/setup.ts'],
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }] },

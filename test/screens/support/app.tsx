@@ -4,41 +4,58 @@ import { checkpoint, fetchSong } from '../../../apps/mobile/src/store/actions/so
 import { memoryBackend, sessionFor } from '../../fakes/backend';
 import { phoneOn } from '../../phone/phone';
 
-/** Lets time pass in small steps, so that each render's timers get their turn. */
-export async function wait(ms = 300) {
-  for (let step = 0; step < 3; step++) await act(() => jest.advanceTimersByTimeAsync(ms / 3));
+const TIMER_STEP_COUNT = 3;
+
+/** Advances in several steps, so that the timers set by each render also run. */
+export async function advanceTime(ms = 300) {
+  for (let step = 0; step < TIMER_STEP_COUNT; step++) {
+    await act(() => jest.advanceTimersByTimeAsync(ms / TIMER_STEP_COUNT));
+  }
 }
 
-export async function tap(name, role = 'button') {
+/** Longer than the undo timeout and the sync debounce together. */
+export const waitForSync = () => advanceTime(12_000);
+
+/** Presses the last match, which belongs to the topmost screen or sheet. */
+export async function press(name, role = 'button') {
   fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await wait();
+  await advanceTime();
 }
 
-export async function type(label, text) {
+export async function enterText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await wait();
+  await advanceTime();
 }
 
-export const sees = text => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
-export const doesNotSee = text => expect(screen.queryByText(text)).toBeNull();
+export async function closeSheet(title) {
+  fireEvent(screen.getAllByLabelText(title).at(-1), 'accessibilityEscape');
+  await advanceTime();
+}
 
-/** The whole app on the in-memory backend. `marked` are words of its one analysed song. */
-export async function startApp({ isGuest = false, marked = [], before } = {}) {
+export const expectText = text => expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+export const expectNoText = text => expect(screen.queryByText(text)).toBeNull();
+
+/**
+ * Renders the whole app on the in-memory backend. `markedLemmas` belong to its one analysed song.
+ * `setUp` receives the phone and the backend before the first render.
+ */
+export async function renderApp({ isGuest = false, markedLemmas = [], setUp } = {}) {
   const backend = memoryBackend();
   const phone = phoneOn(backend, isGuest ? null : sessionFor());
-  if (marked.length > 0) {
-    phone.mark(await phone.dispatch(fetchSong(backend.analysed.id)), ...marked);
+  await phone.sync();
+  if (markedLemmas.length > 0) {
+    phone.mark(await phone.dispatch(fetchSong(backend.analysed.id)), ...markedLemmas);
     phone.dispatch(checkpoint([backend.analysed.id]));
   }
-  await before?.(phone, backend);
+  setUp?.({ phone, backend, device: phone.device });
   render(<App services={phone.device.services} />);
-  await wait();
-  const sent = type => backend.events.filter(event => event.type === type);
-  return { backend, device: phone.device, sent };
+  await advanceTime();
+  const getSyncedEvents = type => backend.events.filter(event => event.type === type);
+  return { backend, device: phone.device, getSyncedEvents };
 }
 
 export async function openSong(title = '朝の駅') {
-  await tap('검색');
-  await type('노래 검색', '朝');
-  await tap(new RegExp(`${title}.*テスト楽団`));
+  await press('검색');
+  await enterText('노래 검색', '朝');
+  await press(title);
 }
