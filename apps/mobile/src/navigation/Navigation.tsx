@@ -55,7 +55,6 @@ export function Navigation() {
     <NavigationContainer
       theme={themes[useScheme()]}
       initialState={openingState(store.getState())}
-      documentTitle={{ enabled: false }}
       onReady={() => setReady(true)}
       onStateChange={() => store.dispatch(holdReleased())}
     >

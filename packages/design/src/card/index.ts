@@ -2,7 +2,7 @@ export { cardSvg, imageSides } from './card';
 export { coverSong } from './coverSong';
 export { emblemSvg } from './emblem';
 export { CARD_RADIUS, CARD_SIZE, type CardFace } from './face';
-export { GRADE_LOOKS, KIND_NAMES, SIGNATURE_INK, SIGNATURE_SIDE, STAGE } from './looks';
+export { GRADE_LOOKS, SIGNATURE_INK, SIGNATURE_SIDE, STAGE } from './looks';
 export { imagePath, sharePath, storyPath, type CardImageName } from './paths';
 export { PREVIEW, previewSvg, STORY, storySvg } from './posters';
 export { CARD_FONTS } from './text/lettering';

@@ -1,3 +1,4 @@
+import { cardName } from '@hansojeol/design/card';
 import { SONGS_PER_ARTIST_CARD } from '@hansojeol/study';
 import { View } from 'react-native';
 import { Emblem } from '../../components/Emblem';
@@ -5,7 +6,6 @@ import { Meter } from '../../components/Meter';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectArtistProgress } from '../../store/selectors/cards';
-import { cardName } from './useCardFace';
 
 export function ArtistProgress({ most }: { most: number }) {
   return useAppSelector(selectArtistProgress)

@@ -1,8 +1,7 @@
-import { CARD_SIZE, cardSvg, type CardFace } from '@hansojeol/design/card';
+import { CARD_SIZE, cardName, cardSvg, type CardFace } from '@hansojeol/design/card';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
-import { cardName } from './useCardFace';
 
 const SHAPE = CARD_SIZE.width / CARD_SIZE.height;
 const WIDEST = 320;

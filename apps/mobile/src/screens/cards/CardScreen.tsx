@@ -1,3 +1,4 @@
+import { cardName } from '@hansojeol/design/card';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Share from 'lucide-react-native/icons/share';
@@ -12,7 +13,7 @@ import { fullDateText } from '../../lib/korean';
 import type { ScreenProps } from '../../navigation/routes';
 import { FittedCardArt } from './CardArt';
 import { ShareMenu } from './ShareMenu';
-import { cardName, useCardFace } from './useCardFace';
+import { useCardFace } from './useCardFace';
 
 export function CardScreen({ route, navigation }: ScreenProps<'Card'>) {
   const { cardId } = route.params;

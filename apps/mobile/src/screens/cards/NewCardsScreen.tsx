@@ -1,4 +1,4 @@
-import { GRADE_LOOKS, STAGE } from '@hansojeol/design/card';
+import { cardName, GRADE_LOOKS, STAGE } from '@hansojeol/design/card';
 import { useId, useState } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, ZoomIn } from 'react-native-reanimated';
@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { ThemeProvider } from '../../theme/ThemeProvider';
 import { FittedCardArt } from './CardArt';
-import { cardName, useCardFace } from './useCardFace';
+import { useCardFace } from './useCardFace';
 
 // Reanimated skips both where the system asks for reduced motion.
 const GLOW_IN = FadeIn.duration(900);

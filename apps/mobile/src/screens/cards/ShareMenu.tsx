@@ -1,4 +1,4 @@
-import { sharePath, storyPath, type CardFace } from '@hansojeol/design/card';
+import { cardName, sharePath, storyPath, type CardFace } from '@hansojeol/design/card';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Camera from 'lucide-react-native/icons/camera';
 import Link from 'lucide-react-native/icons/link';
@@ -11,7 +11,6 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { syncNow } from '../../store/actions/sync';
 import { selectUnsentSignatures } from '../../store/selectors/account';
-import { cardName } from './useCardFace';
 
 interface Props {
   cardId: string;

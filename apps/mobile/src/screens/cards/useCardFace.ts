@@ -1,4 +1,4 @@
-import { coverSong, GRADE_LOOKS, KIND_NAMES, type CardFace } from '@hansojeol/design/card';
+import { coverSong, type CardFace } from '@hansojeol/design/card';
 import { shallowEqual } from 'react-redux';
 import type { Services } from '../../device/services';
 import { useServices } from '../../hooks/useServices';
@@ -40,6 +40,3 @@ export function useCardFace(cardId: string) {
   const services = useServices();
   return useAppSelector(state => faceOf(state, cardId, services), shallowEqual);
 }
-
-export const cardName = ({ grade, kind }: Pick<CardFace, 'grade' | 'kind'>) =>
-  `${GRADE_LOOKS[grade].name} ${KIND_NAMES[kind]}`;
