@@ -10,7 +10,9 @@ export { expect };
 export const test = base.extend({
   /** The real server on a database of its own, shared by one worker's tests. */
   server: [
-    async ({ browserName: _ }, use) => {
+    // Playwright reads a fixture's dependencies from this pattern, so it must be one.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => {
       const server = await startTestServer({ kakao: localKakao });
       const preview = await servePreview(releaseFiles, server.url);
       await use({ ...server, previewUrl: preview.url });

@@ -1,6 +1,5 @@
 import { importReleases } from '../../../apps/server/src/karaoke/importReleases';
 import { readReleaseList } from '../../../apps/server/src/karaoke/readReleaseList';
-import { noAnalysis } from '../../support/server';
 
 /** Imports `[number, title, date, artist?]` rows as an editor's file. */
 export async function listReleases(server, chain, rows) {
@@ -11,5 +10,5 @@ export async function listReleases(server, chain, rows) {
     Buffer.from(['곡번호,곡명,가수,등록일', ...lines].join('\n')),
     { chain },
   );
-  await importReleases(server.db, noAnalysis, list, { all: true });
+  await importReleases(server.db, server.services.desk.worker, list, { all: true });
 }
