@@ -1,10 +1,12 @@
 import { pino } from 'pino';
 import { smtpMailer } from '../apps/server/src/accounts/mail';
 import { createApp } from '../apps/server/src/app';
+import { createImageWorkers } from '../apps/server/src/cards/imageWorkers';
 import { listen } from '../apps/server/src/http/listen';
 import type { Services } from '../apps/server/src/services';
 import { deskFromSource } from './desk';
 import { openInbox, type Message } from './inbox';
+import { getSourceEntry } from './sourceEntry';
 
 const SENDER = 'hello@hansojeol.test';
 
@@ -25,6 +27,7 @@ export async function startLocalServer({ port = 0, onMessage = () => {}, ...give
     mailer: smtpMailer(inbox.url, `한소절 <${SENDER}>`),
     sms: { send: async message => onMessage(message) },
     desk: deskFromSource(),
+    imageWorkers: createImageWorkers(getSourceEntry('src/cards/worker/main.ts')),
     log: pino({ level: 'error' }),
     now: Date.now,
     publicUrl: url,
@@ -34,6 +37,12 @@ export async function startLocalServer({ port = 0, onMessage = () => {}, ...give
     ...given,
   };
   const app: ReturnType<typeof createApp> = createApp(services);
-  const stop = () => Promise.all([server.close(), inbox.close(), services.desk.worker.stop()]);
+  const stop = () =>
+    Promise.all([
+      server.close(),
+      inbox.close(),
+      services.desk.worker.stop(),
+      services.imageWorkers.stop(),
+    ]);
   return { url, services, stop };
 }

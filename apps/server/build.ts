@@ -16,6 +16,7 @@ await build({
     'src/main.ts',
     'src/migrate.ts',
     { in: 'src/editor/worker/main.ts', out: 'worker' },
+    { in: 'src/cards/worker/main.ts', out: 'imageWorker' },
   ],
   outdir: 'dist',
   bundle: true,

@@ -2,7 +2,7 @@ import { faces } from '@hansojeol/design/tokens';
 import { groupBy, mapValues } from 'es-toolkit';
 import { openSync } from 'fontkit';
 import { expect, test } from 'vitest';
-import { fontPath } from '../../apps/server/src/pages/fonts';
+import { fontPath } from '../../apps/server/src/fontPath';
 
 const UNIFORM = /[가-힣\p{Unified_Ideograph}]/u;
 const INKLESS = /[\p{C}\p{M}\p{Z}]/u;

@@ -3,7 +3,7 @@ import { delay } from 'es-toolkit';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createImageQueue, MAX_IMAGE_JOBS } from '../../apps/server/src/cards/imageQueue';
-import { renderCard } from '../../apps/server/src/cards/render';
+import { renderCard } from '../../apps/server/src/cards/worker/render';
 import { ACROSS, cardFace, countPixels, plainPng, signaturePng } from './support';
 
 const TITLE_AREA = { left: 0, top: 870, width: 770, height: 180 };

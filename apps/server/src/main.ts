@@ -3,6 +3,7 @@ import { kakaoApi } from './accounts/kakao';
 import { smtpMailer } from './accounts/mail';
 import { smsGateway } from './accounts/sms';
 import { createApp } from './app';
+import { createImageWorkers } from './cards/imageWorkers';
 import { runCommand } from './command';
 import { connect, type Database } from './database/connect';
 import { requireMigrated } from './database/migrations';
@@ -10,6 +11,7 @@ import { startSweeper } from './database/sweeper';
 import { builtDesk } from './editor/desk/desk';
 import { listen } from './http/listen';
 import { createLog } from './log';
+import { packagePath } from './packagePath';
 import { operatorOf } from './pages/operator';
 import type { Services } from './services';
 import { readSettings, type Settings } from './settings';
@@ -27,6 +29,7 @@ function servicesFrom(settings: Settings, db: Database): Services {
   return {
     db,
     desk: builtDesk(),
+    imageWorkers: createImageWorkers({ file: packagePath('dist', 'imageWorker.js') }),
     log,
     mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
     sms: SMS_GATEWAY_URL ? smsGateway(SMS_GATEWAY_URL, SMS_GATEWAY_TOKEN) : undefined,
@@ -62,7 +65,8 @@ await runCommand(async () => {
     log.info('stopping');
     setTimeout(crash, SHUTDOWN_MS, new Error('Stopping took too long.')).unref();
     await Promise.all([server.close(), stopSweeper()]);
-    await Promise.all([services.desk.worker.stop(), db.$client.end(), deskDb.$client.end()]);
+    await Promise.all([services.desk.worker.stop(), services.imageWorkers.stop()]);
+    await Promise.all([db.$client.end(), deskDb.$client.end()]);
     log.info('stopped');
   });
   process.on('SIGINT', stop).on('SIGTERM', stop).on('uncaughtException', crash);

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Kakao } from './accounts/kakao';
 import type { Mailer } from './accounts/mail';
 import type { SmsSender } from './accounts/sms';
+import type { ImageWorkers } from './cards/imageWorkers';
 import type { Database } from './database/connect';
 import type { Desk } from './editor/desk/desk';
 import type { Operator } from './pages/operator';
@@ -14,6 +15,7 @@ export interface Services {
   sms?: SmsSender;
   kakao?: Kakao;
   desk: Desk;
+  imageWorkers: ImageWorkers;
   log: Logger;
   now(): number;
   /** The origin that learners reach, without a trailing slash. */

@@ -2,13 +2,13 @@ import { Refusal } from '@hansojeol/study';
 import { Semaphore } from 'es-toolkit';
 
 // Each job takes a whole core, and other requests need theirs.
-const AT_ONCE = 2;
+export const CONCURRENT_IMAGE_JOBS = 2;
 export const MAX_IMAGE_JOBS = 64;
 
 export type ImageQueue = <Result>(job: () => Promise<Result>) => Promise<Result>;
 
 export function createImageQueue(): ImageQueue {
-  const turns = new Semaphore(AT_ONCE);
+  const turns = new Semaphore(CONCURRENT_IMAGE_JOBS);
   let jobs = 0;
   return async job => {
     if (jobs >= MAX_IMAGE_JOBS) {

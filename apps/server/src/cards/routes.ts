@@ -1,7 +1,5 @@
 import type { CardImageName } from '@hansojeol/design/card';
-import { field } from '@hansojeol/study';
 import { Hono } from 'hono';
-import { string } from 'yup';
 import { signedIn } from '../accounts/signedIn';
 import { atMostBytes, jsonBody } from '../http/body';
 import { spend, type RateLimit } from '../limits/rateLimit';
@@ -9,14 +7,12 @@ import type { Services } from '../services';
 import { createImageQueue } from './imageQueue';
 import { createCardImages } from './images';
 import { cardPage, missingCardPage } from './page';
-import { RENDITIONS } from './render';
+import { RENDITIONS } from './renditions';
 import { createCardFinder } from './sharedCard';
 import { findSignature, signCard } from './shares';
-import { MAX_SIGNATURE_BYTES, readSignature } from './signature';
+import { decodeSignatureUpload, MAX_UPLOAD_BYTES, signatureUploadSchema } from './signatureUpload';
 
 const SIGNINGS: RateLimit = { name: 'signings', times: 120, perMinutes: 10 };
-
-const signatureUpload = field.exactly({ png: string().required() });
 
 /** No cache may reuse an answer without asking, or a deleted account's card would linger in it. */
 const ALWAYS_ASK = { 'Cache-Control': 'no-cache' };
@@ -24,24 +20,22 @@ const ALWAYS_ASK = { 'Cache-Control': 'no-cache' };
 const isImageName = (name: string): name is CardImageName => Object.hasOwn(RENDITIONS, name);
 
 export function cardRoutes(services: Services) {
-  const { db, publicUrl } = services;
-  const inTurn = createImageQueue();
+  const { db, imageWorkers, publicUrl } = services;
+  const enqueue = createImageQueue();
   const findCard = createCardFinder(db);
-  const imageOf = createCardImages(db, inTurn);
+  const imageOf = createCardImages(services, enqueue);
 
   return new Hono()
     .put(
       '/v1/cards/:cardId{[\\w.-]+}/signature',
       signedIn(services),
-      // Base64 adds a third.
-      atMostBytes(MAX_SIGNATURE_BYTES * 1.5),
-      jsonBody(signatureUpload),
+      atMostBytes(MAX_UPLOAD_BYTES),
+      jsonBody(signatureUploadSchema),
       async c => {
         await spend(services, SIGNINGS, c.var.user.id);
-        const png = await inTurn(() =>
-          readSignature(Buffer.from(c.req.valid('json').png, 'base64')),
-        );
-        return c.json(await signCard(db, c.var.user.id, c.req.param('cardId'), png));
+        const upload = decodeSignatureUpload(c.req.valid('json').png);
+        const png = await enqueue(() => imageWorkers.run('normaliseSignature', upload));
+        return c.json(await signCard(db, c.var.user.id, c.req.param('cardId'), Buffer.from(png)));
       },
     )
     .get('/c/:slug{\\w+}', async (c, next) => {

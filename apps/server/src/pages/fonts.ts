@@ -1,11 +1,7 @@
-import { createRequire } from 'node:module';
 import { fontFiles } from '@hansojeol/design/tokens';
 import { serveStatic } from '@hono/node-server/serve-static';
 import { Hono } from 'hono';
-
-const { resolve } = createRequire(import.meta.url);
-
-export const fontPath = (face: string) => resolve(`@hansojeol/design/fonts/${fontFiles[face]}`);
+import { fontPath } from '../fontPath';
 
 export function fontRoutes() {
   const routes = new Hono();

@@ -1,30 +1,21 @@
 import { SIGNATURE_INK, SIGNATURE_SIDE } from '@hansojeol/design/card';
 import { Refusal } from '@hansojeol/study';
+import sharp from 'sharp';
 
-export const MAX_SIGNATURE_BYTES = 2_000_000;
 /** An iPhone may export at three times the size that was asked for. */
 const MAX_SIDE = 3 * SIGNATURE_SIDE;
 /** A quarter of the dot that one touch of the pen leaves. */
 const MIN_INKED_PIXELS = (Math.PI * (SIGNATURE_INK.width / 2) ** 2) / 4;
 const MAX_INKED_SHARE = 0.95;
 
-const PNG_MAGIC = Buffer.from('89504e470d0a1a0a', 'hex');
 const SQUARE = { width: SIGNATURE_SIDE, height: SIGNATURE_SIDE };
 
 function refuseAsDamaged(cause: unknown): never {
   throw new Refusal('invalid', '사인 이미지가 손상되어 읽을 수 없어요.', { cause });
 }
 
-/** Keeps only the shape of the strokes, and inks it afresh with the one pen in the 1080 square. */
-export async function readSignature(upload: Buffer): Promise<Buffer<ArrayBuffer>> {
-  if (upload.length > MAX_SIGNATURE_BYTES) {
-    throw new Refusal('too_large', '사인 이미지는 2MB까지 올릴 수 있어요.');
-  }
-  // Asking sharp would mean letting it parse whatever else it can, SVG included.
-  if (!PNG_MAGIC.equals(upload.subarray(0, PNG_MAGIC.length))) {
-    throw new Refusal('invalid', '사인은 PNG 이미지로만 올릴 수 있어요.');
-  }
-  const { default: sharp } = await import('sharp');
+/** Keeps only the alpha channel of a PNG, resized to SIGNATURE_SIDE and coloured SIGNATURE_INK. */
+export async function normaliseSignature(upload: Uint8Array): Promise<Uint8Array> {
   const image = sharp(upload, { limitInputPixels: false });
   const { width, height } = await image.metadata().catch(refuseAsDamaged);
   if (Math.max(width, height) > MAX_SIDE) {
@@ -47,5 +38,5 @@ export async function readSignature(upload: Buffer): Promise<Buffer<ArrayBuffer>
     throw new Refusal('invalid', '사인 이미지는 배경이 투명해야 해요.');
   }
   const ink = sharp({ create: { ...SQUARE, channels: 3, background: SIGNATURE_INK.color } });
-  return Buffer.from(await ink.joinChannel(strokes, { raw }).png().toBuffer());
+  return ink.joinChannel(strokes, { raw }).png().toBuffer();
 }
