@@ -5,6 +5,7 @@ import { LRUCache } from 'lru-cache';
 import type { Database } from '../database/connect';
 import { prepared } from '../database/prepared';
 import { ENCODERS, type Bytes, type Encoding } from '../http/encodings';
+import { serialiseDetail } from './detailJson';
 import { noSuchSong, songDetail } from './songs';
 import { songs } from './tables';
 
@@ -31,7 +32,7 @@ export function createDetailCache(db: Database) {
     sizeCalculation: bytes => bytes.length,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _stale, { context: { id, encoding } }) =>
-      ENCODERS[encoding](JSON.stringify(await songDetail(db, id))),
+      ENCODERS[encoding](serialiseDetail(await songDetail(db, id))),
   });
 
   return async (id: string, revision: number, accepted: string[]) => {
