@@ -4,6 +4,7 @@ import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { packagePath } from '../apps/server/src/packagePath';
+import manifest from '../package.json' with { type: 'json' };
 
 type Environment = Record<string, string | undefined>;
 
@@ -24,9 +25,11 @@ const postgresSettings = Object.fromEntries(
 export const buildServer = () =>
   run(process.execPath, ['--import', 'tsx', packagePath('build.ts')]);
 
-/** Starts one of the built programs, as `npm start` and `npm run migrate` do. */
-export function runBuilt(program: 'main' | 'migrate', settings: Environment, ...flags: string[]) {
-  const child = spawn(process.execPath, [packagePath('dist', `${program}.js`), ...flags], {
+/** Runs the `node …` command of an npm script without npm, so that `child` is the program itself. */
+export function runScript(script: 'start' | 'migrate', settings: Environment, ...flags: string[]) {
+  const [, ...nodeArguments] = manifest.scripts[script].split(' ');
+  const child = spawn(process.execPath, [...nodeArguments, ...flags], {
+    cwd: new URL('..', import.meta.url),
     env: { ...postgresSettings, ...LOCAL_SETTINGS, ...settings },
   });
   const ended = Promise.all([once(child, 'close'), text(child.stderr)]).then(([, stderr]) => ({
@@ -40,7 +43,7 @@ export function runBuilt(program: 'main' | 'migrate', settings: Environment, ...
 export async function startBuiltServer(
   settings: Environment & Record<'DATABASE_URL' | 'SMTP_URL', string>,
 ) {
-  const { child, ended, log } = runBuilt('main', settings);
+  const { child, ended, log } = runScript('start', settings);
   const first = await Promise.race([once(log, 'line'), ended]);
   if ('stderr' in first) throw new Error(`The server did not start: ${first.stderr}`);
   const { port, pid }: { port: number; pid: number } = JSON.parse(first[0]);

@@ -5,7 +5,7 @@ import { after, chunk, range, without } from 'es-toolkit';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { withDatabase } from '../../apps/server/src/database/connect';
 import { grantEditor } from '../../apps/server/src/editor/access/editors';
-import { buildServer, runBuilt, startBuiltServer } from '../../dev/builtServer';
+import { buildServer, runScript, startBuiltServer } from '../../dev/builtServer';
 import { scratchDatabase } from '../../dev/databases';
 import { codeIn, openInbox } from '../../dev/inbox';
 import { reviewLog } from '../support/database';
@@ -53,7 +53,7 @@ describe('starting', () => {
     ],
     ['a port in use', () => ({ PORT: new URL(local.url).port }), 'EADDRINUSE'],
   ])('with %s ends in one sentence', async (_, fault, words) => {
-    expect(await runBuilt('main', { ...settings, ...fault() }).ended).toEqual(oneSentence(words));
+    expect(await runScript('start', { ...settings, ...fault() }).ended).toEqual(oneSentence(words));
   });
 
   test('needs a migrated database, and several runs may migrate it at once', async () => {
@@ -65,11 +65,11 @@ describe('starting', () => {
     await db.execute(sql`drop schema public, drizzle cascade; create schema public`);
     const empty = { ...settings, DATABASE_URL: url };
 
-    expect(await runBuilt('main', empty).ended).toEqual(oneSentence('npm run migrate'));
+    expect(await runScript('start', empty).ended).toEqual(oneSentence('npm run migrate'));
     const command = withDatabase(url, db => grantEditor(db, 'editor@hansojeol.test'));
     await expect(command).rejects.toThrow('npm run migrate');
 
-    const runs = await Promise.all(range(3).map(() => runBuilt('migrate', empty).ended));
+    const runs = await Promise.all(range(3).map(() => runScript('migrate', empty).ended));
     expect(runs.map(run => run.exitCode)).toEqual([0, 0, 0]);
     expect(await applied()).toEqual(migrations);
   });
