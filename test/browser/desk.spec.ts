@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import { MAX_UPLOAD_BYTES } from '@hansojeol/study';
 import { sql } from 'drizzle-orm';
 import { deskWindow, LAPTOP } from '../desk/deskWindow';
 import { uniqueEmail } from '../support/server';
@@ -151,4 +153,36 @@ test('markup in a title, a translation or a meaning stays text', async ({ desk }
   await desk.sees('공개했어요');
   await expect(desk.role('heading', markup)).toBeVisible();
   await expect(desk.page.locator('marquee')).toHaveCount(0);
+});
+
+test('an oversized file is refused by the page without being sent', async ({ desk }) => {
+  await desk.paste('夢を見た');
+  // A request would now fail with a connection error instead of the size limit.
+  await desk.page.context().setOffline(true);
+  const path = test.info().outputPath('oversized');
+  await writeFile(path, Buffer.alloc(MAX_UPLOAD_BYTES.artwork + 1));
+  const selectFile = () => desk.page.locator('[type=file]').setInputFiles(path);
+
+  await selectFile();
+  await desk.sees('앨범 이미지는 10MB까지');
+  await desk.step('가사');
+  await selectFile();
+  await desk.sees('가사는 1MB까지');
+  await desk.click('노래방', 'link');
+  await desk.sees('노래방 신곡');
+  await selectFile();
+  await desk.sees('목록 파일은 5MB까지');
+});
+
+test('a list that changes on disk is imported as it was previewed', async ({ desk }) => {
+  const path = test.info().outputPath('list.csv');
+  const csv = '곡번호,곡명,가수,등록일\n58901,あさのうた,ためし隊,2019-03-05\n';
+  await writeFile(path, csv);
+  await desk.click('노래방', 'link');
+  await desk.page.locator('[type=file]').setInputFiles(path);
+  await desk.sees('あさのうた');
+
+  await writeFile(path, `${csv}58902,よるのうた,ためし隊,2019-03-05\n`);
+  await desk.click('1곡 가져오기');
+  await desk.sees('추가 1곡');
 });

@@ -38,11 +38,11 @@ const refusal = cause => ({
 });
 
 test('grant and revoke decide who can sign in to the desk', async () => {
-  const signIn = () => openDeskSession(server.services, 'mina@hansojeol.test');
-  expect(await editor('grant', 'mina')).toEqual(refusal('이메일 주소'));
-  expect((await editor('grant', 'Mina@Hansojeol.test')).code).toBe(0);
+  const signIn = () => openDeskSession(server.services, 'editor@hansojeol.test');
+  expect(await editor('grant', 'editor')).toEqual(refusal('이메일 주소'));
+  expect((await editor('grant', 'Editor@Hansojeol.test')).code).toBe(0);
   await signIn();
-  expect((await editor('revoke', 'mina@hansojeol.test')).code).toBe(0);
+  expect((await editor('revoke', 'editor@hansojeol.test')).code).toBe(0);
   await expect(signIn()).rejects.toThrow('권한');
 });
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { decodeText, MAX_LYRIC_FILE_BYTES, readLyrics } from '@hansojeol/lyrics/files';
+import { decodeText, readLyrics } from '@hansojeol/lyrics/files';
 import { SONG_LIMITS } from '@hansojeol/study';
 import iconv from 'iconv-lite';
 import { expect, test } from 'vitest';
@@ -54,7 +54,7 @@ test.each([
   ['SMI captions', '<SAMI><BODY><SYNC Start=1000><P>朝', 'invalid', 'SMI'],
   ['ASS captions', '[Script Info]\nTitle: 朝', 'invalid', 'ASS'],
   ['rich text', '{\\rtf1\\ansi 朝}', 'invalid', 'RTF'],
-  ['a huge file', new Uint8Array(MAX_LYRIC_FILE_BYTES + 1), 'too_large', '1MB'],
+  ['a huge file', new Uint8Array(1024 * 1024 + 1), 'too_large', '1MB'],
   ['too many lines', '朝\n'.repeat(401), 'too_large', '400줄'],
   ['too many stamps', `${'[00:01]'.repeat(500)}朝\n`.repeat(200), 'too_large', '400줄'],
   ['a long line', `朝\n${'あ'.repeat(501)}`, 'too_large', '2번째 줄이 500자'],

@@ -189,7 +189,7 @@ async function karaoke(desk, shoot) {
     'tj-11월.csv',
     Buffer.from(`${RELEASES}\n68105,,あおぞら隊,2026-11-19\n68106,ゆめ,あおぞら隊,11월 40일`),
   );
-  await shoot('karaoke-errors', '다시 올려 주세요');
+  await shoot('karaoke-errors', '2개 행을 읽지 못해');
   await desk.upload('tj-11월.csv', Buffer.from(RELEASES));
   await expect(desk.role('button', '2곡 가져오기')).toBeEnabled();
   await desk.click('Blue Hour 가져오기', 'checkbox');

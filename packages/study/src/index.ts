@@ -19,6 +19,7 @@ export * from './wire/karaoke';
 export * from './wire/legal';
 export * from './wire/refusal';
 export * from './wire/sync';
+export * from './wire/uploads';
 
 // React Native's Babel preset cannot compile `export * as`.
 import * as field from './wire/fields';

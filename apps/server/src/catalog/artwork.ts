@@ -1,18 +1,15 @@
-import { Refusal } from '@hansojeol/study';
+import { checkUploadSize, Refusal } from '@hansojeol/study';
 import { eq } from 'drizzle-orm';
 import type { Queries } from '../database/connect';
 import { plainHash } from '../hashes';
 import { artworks } from './tables';
 
-export const MAX_ARTWORK_BYTES = 10_000_000;
 const MAX_ARTWORK_PIXELS = 50_000_000;
 const SIDE = 720;
 
 /** Stores any usual picture as a square JPEG without its metadata, and returns its id. */
 export async function saveArtwork(db: Queries, image: Uint8Array): Promise<string> {
-  if (image.length > MAX_ARTWORK_BYTES) {
-    throw new Refusal('too_large', '앨범 이미지는 10MB까지 올릴 수 있어요.');
-  }
+  checkUploadSize('artwork', image.length);
   const { default: sharp } = await import('sharp');
   let jpeg;
   try {

@@ -7,16 +7,10 @@ import {
   missingColumns,
 } from './list/columns';
 import { asMonth, dateReader } from './list/dates';
-import {
-  hasLostLetters,
-  isRemark,
-  readSong,
-  textIn,
-  type ListedRow,
-  type RowPlace,
-} from './list/readRow';
+import { hasLostLetters, isRemark, readSong, textIn, type ListedRow } from './list/readRow';
 import { readSheets } from './list/readSheets';
 import { RowFault } from './list/rowFault';
+import { formatRowLocation, type RowLocation } from './list/rowLocation';
 import { sectionsOf, type Section } from './list/sections';
 import type { Cell } from './list/sheet';
 
@@ -26,7 +20,7 @@ export interface ListOptions {
   date?: LocalDate;
 }
 
-export interface RowError extends RowPlace {
+export interface RowError extends RowLocation {
   message: string;
 }
 
@@ -39,20 +33,18 @@ export interface ReleaseList {
 
 const JAPANESE_CHAINS = /^(?:joysound|dam)$/i;
 
-export const placeOf = ({ sheet, row }: RowPlace) => `${sheet ? `'${sheet}' 시트 ` : ''}${row}행`;
-
 function requiredColumns({ sheet, header, body }: Section, chain: Chain) {
   const columns = columnsOf(header.cells, body, chain);
   const missing = missingColumns(columns).join(', ');
   if (!missing) return columns;
-  const place = placeOf({ sheet, row: Math.max(header.number, 1) });
+  const location = formatRowLocation({ sheet, row: Math.max(header.number, 1) });
   const instead =
     columns.chainSongNo === undefined && header.cells.some(mayCountRows) ? '순번만 있고 ' : '';
   const cause =
     header.cells.length > 0
       ? `${CHAIN_NAMES[chain]} 목록에 ${instead}${missing} 열이`
       : `이 행 위에 머리글(${missing})이`;
-  throw new Refusal('invalid', `${place}: ${cause} 없어요.`);
+  throw new Refusal('invalid', `${location}: ${cause} 없어요.`);
 }
 
 function readSection(section: Section, { chain, date }: ListOptions) {
@@ -106,7 +98,7 @@ function gather(chain: Chain, results: (ListedRow | RowError)[]): ReleaseList {
     const first = rows.get(result.chainSongNo);
     if (!first) rows.set(result.chainSongNo, result);
     else if (factsOf(first) !== factsOf(result)) {
-      const message = `${placeOf(first)}과 곡번호(${first.chainSongNo})가 같은데 내용이 달라요.`;
+      const message = `${formatRowLocation(first)}과 곡번호(${first.chainSongNo})가 같은데 내용이 달라요.`;
       errors.push({ sheet: result.sheet, row: result.row, message });
     }
   }
@@ -138,5 +130,5 @@ export function refuseBadRows({ errors }: ReleaseList): void {
   const [first] = errors;
   if (!first) return;
   const others = errors.length > 1 ? `(잘못된 ${errors.length}개 행 중 첫째)` : '';
-  throw new Refusal('invalid', `${placeOf(first)}${others}: ${first.message}`);
+  throw new Refusal('invalid', `${formatRowLocation(first)}${others}: ${first.message}`);
 }

@@ -1,9 +1,6 @@
 import { Refusal, SONG_LIMITS } from '@hansojeol/study';
 import type { SourceLine } from './passages';
 
-const MAX_MEGABYTES = 1;
-export const MAX_LYRIC_FILE_BYTES = MAX_MEGABYTES * 1024 * 1024;
-
 /** A sung line may come with its romaji, pronunciation, translation and an end marker. */
 const ROWS_PER_LINE = 5;
 /** A line of the file may hold a time tag for each of its characters. */
@@ -17,12 +14,6 @@ const TOO_MANY_LINES = `가사가 ${SONG_LIMITS.lines}줄을 넘어서 가져올
 
 const tooLong = (subject: string, limit: number) =>
   `${subject} ${limit}자를 넘어서 가져올 수 없어요.`;
-
-export const checkFileSize = (bytes: number) =>
-  refuseIf(
-    bytes > MAX_LYRIC_FILE_BYTES,
-    `가사 파일이 ${MAX_MEGABYTES}MB를 넘어서 가져올 수 없어요.`,
-  );
 
 /** Stops early, before any parsing, at a line that no markup could account for. */
 export function checkFileLines(text: string): void {

@@ -1,18 +1,18 @@
-import { field, Refusal } from '@hansojeol/study';
+import { checkUploadSize, field, Refusal } from '@hansojeol/study';
 import { uniqBy } from 'es-toolkit';
 import { cleanText } from './cleanText';
 import { decodeText } from './decodeText';
 import { markEnglishCopies } from './englishCopies';
 import { readPassages } from './formats';
-import { checkFileLines, checkFileSize, checkLengths, checkLineCount } from './limits';
+import { checkFileLines, checkLengths, checkLineCount } from './limits';
 import type { SourceLine } from './passages';
 import { withoutPronunciation } from './pronunciation';
 import { withoutRomaji } from './romaji';
 import { isJapanese, isKorean, rowsOf, type Row } from './rows';
 import { withTranslations } from './translations';
 
-function textOf(input: Uint8Array | string): string {
-  checkFileSize(Buffer.byteLength(input));
+function readText(input: Uint8Array | string): string {
+  checkUploadSize('lyrics', Buffer.byteLength(input));
   const raw = typeof input === 'string' ? input : decodeText(input);
   if (!field.isStorable(raw)) {
     throw new Refusal('invalid', '텍스트가 아닌 내용이 들어 있어서 읽을 수 없어요.');
@@ -29,7 +29,7 @@ const withoutDoubles = (rows: Row[]) =>
 
 /** The sung lines of a lyric file or of pasted text, with any translations and times it gives. */
 export function readLyrics(input: Uint8Array | string): SourceLine[] {
-  const rows = rowsOf(readPassages(textOf(input)));
+  const rows = rowsOf(readPassages(readText(input)));
   if (rows.length === 0) throw new Refusal('invalid', '가사 줄을 하나도 찾지 못했어요.');
   if (rows.some(({ text }) => text.includes('\ufffd'))) {
     throw new Refusal(

@@ -1,9 +1,9 @@
 import type { AnalysedLine } from '@hansojeol/lyrics/analyser';
 import { applyCorrections, correctionsSchema, forLearners } from '@hansojeol/lyrics/corrections';
-import { decodeText, MAX_LYRIC_FILE_BYTES, readLyrics } from '@hansojeol/lyrics/files';
-import { field, Refusal, type Genre } from '@hansojeol/study';
+import { decodeText, readLyrics } from '@hansojeol/lyrics/files';
+import { field, MAX_UPLOAD_BYTES, Refusal, type Genre } from '@hansojeol/study';
 import { zipWith } from 'es-toolkit';
-import { MAX_ARTWORK_BYTES, saveArtwork } from '../../catalog/artwork';
+import { saveArtwork } from '../../catalog/artwork';
 import { publishSong } from '../../catalog/publish';
 import { videoIdOf } from '../../catalog/songRecord';
 import { withDatabase } from '../../database/connect';
@@ -48,9 +48,11 @@ const answersIn = (analysed: AnalysedLine[], corrected: AnalysedLine[]) =>
   ).flat();
 
 export async function publish(file: string, options: PublishOptions) {
-  const source = readLyrics(await readInput(file, MAX_LYRIC_FILE_BYTES));
+  const source = readLyrics(await readInput(file, MAX_UPLOAD_BYTES.lyrics));
   const corrections = options.corrections ? await readCorrections(options.corrections) : [];
-  const artwork = options.artwork ? await readInput(options.artwork, MAX_ARTWORK_BYTES) : undefined;
+  const artwork = options.artwork
+    ? await readInput(options.artwork, MAX_UPLOAD_BYTES.artwork)
+    : undefined;
   const record = {
     title: options.title,
     artist: options.artist,

@@ -1,17 +1,18 @@
-import { Refusal } from '@hansojeol/study';
+import { BYTES_PER_MEGABYTE, Refusal } from '@hansojeol/study';
 
-const MOST_MEGABYTES = 50;
-const MOST_ROWS = 200_000;
+const MAX_MEGABYTES = 50;
+export const MAX_LIST_BYTES = MAX_MEGABYTES * BYTES_PER_MEGABYTE;
+const MAX_ROWS = 200_000;
 
 export function checkListSize(bytes: number): void {
-  if (bytes <= MOST_MEGABYTES * 1_000_000) return;
-  throw new Refusal('too_large', `목록 파일은 ${MOST_MEGABYTES}MB까지 가져올 수 있어요.`);
+  if (bytes <= MAX_LIST_BYTES) return;
+  throw new Refusal('too_large', `목록 파일은 ${MAX_MEGABYTES}MB까지 가져올 수 있어요.`);
 }
 
 export function checkListLength(rows: number): void {
-  if (rows <= MOST_ROWS) return;
+  if (rows <= MAX_ROWS) return;
   throw new Refusal(
     'too_large',
-    `한 번에 ${MOST_ROWS.toLocaleString('ko')}행까지 가져올 수 있어요.`,
+    `한 번에 ${MAX_ROWS.toLocaleString('ko')}행까지 가져올 수 있어요.`,
   );
 }

@@ -2,6 +2,7 @@ import { field, SONG_LIMITS } from '@hansojeol/study';
 import { REQUIRED, type Column, type Columns } from './columns';
 import type { ListedDate } from './dates';
 import { quoted, RowFault } from './rowFault';
+import type { RowLocation } from './rowLocation';
 import type { Cell } from './sheet';
 
 export interface ListedSong {
@@ -16,13 +17,7 @@ export interface ListedSong {
   writers: string;
 }
 
-export interface RowPlace {
-  /** Only in a workbook of several sheets. */
-  sheet?: string;
-  row: number;
-}
-
-export type ListedRow = RowPlace & ListedSong & ListedDate;
+export type ListedRow = RowLocation & ListedSong & ListedDate;
 
 const EXCEL_ERROR = /^#(?:NAME\?|REF!|VALUE!|N\/A|DIV\/0!|ERROR)/;
 const REMARK =

@@ -1,4 +1,5 @@
 import { pick } from 'es-toolkit';
+import { MAX_LIST_BYTES } from '../../../karaoke/list/limits';
 import { readReleaseList, refuseBadRows } from '../../../karaoke/readReleaseList';
 import { withVerdicts, type Verdict } from '../../../karaoke/verdict';
 import { readInput } from '../readInput';
@@ -6,7 +7,7 @@ import type { KaraokeOptions } from './command';
 import { reportDoubtful } from './reportDoubtful';
 
 export async function checkList(file: string, options: KaraokeOptions) {
-  const list = await readReleaseList(await readInput(file), options);
+  const list = await readReleaseList(await readInput(file, MAX_LIST_BYTES), options);
   refuseBadRows(list);
   const printed = list.rows.map(row =>
     pick(row, ['chainSongNo', 'title', 'artist', 'releaseDate']),

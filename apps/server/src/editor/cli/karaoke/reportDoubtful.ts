@@ -1,10 +1,10 @@
 import type { ListedRow } from '../../../karaoke/list/readRow';
-import { placeOf } from '../../../karaoke/readReleaseList';
+import { formatRowLocation } from '../../../karaoke/list/rowLocation';
 
 export function reportDoubtful(rows: ListedRow[]): void {
   if (rows.length === 0) return;
   const lines = rows.map(
-    row => `  ${placeOf(row)}: ${row.chainSongNo} ${row.title} / ${row.artist}`,
+    row => `  ${formatRowLocation(row)}: ${row.chainSongNo} ${row.title} / ${row.artist}`,
   );
   const advice = '일본 곡이면 편집 데스크에서 고르거나, 그 행만 남겨 --all로 가져와 주세요.';
   console.error(

@@ -1,6 +1,6 @@
-import { field, querySchema } from '@hansojeol/study';
+import { field, MAX_UPLOAD_BYTES, querySchema } from '@hansojeol/study';
 import { Hono } from 'hono';
-import { MAX_ARTWORK_BYTES, saveArtwork } from '../../../catalog/artwork';
+import { saveArtwork } from '../../../catalog/artwork';
 import { showVersion, takeDown } from '../../../catalog/publish';
 import { atMostBytes, jsonBody } from '../../../http/body';
 import { searchSongs } from '../../../search/search';
@@ -16,7 +16,7 @@ export const catalogApi = ({ db }: Services) =>
   new Hono<AtDesk>()
     .get('/search', search, async c => c.json(await searchSongs(db, c.req.valid('query').q)))
     .get('/artists', search, async c => c.json(await artistsLike(db, c.req.valid('query').q)))
-    .post('/artwork', atMostBytes(MAX_ARTWORK_BYTES), async c =>
+    .post('/artwork', atMostBytes(MAX_UPLOAD_BYTES.artwork), async c =>
       c.json({ id: await saveArtwork(db, await uploadOf(c)) }),
     )
     .get('/songs', async c => c.json(await recentlyPublished(db)))

@@ -1,4 +1,4 @@
-import { Refusal, type RefusalBody } from '@hansojeol/study';
+import { checkUploadSize, Refusal, type RefusalBody, type UploadKind } from '@hansojeol/study';
 import { QueryClient, queryOptions } from '@tanstack/react-query';
 import { hc, parseResponse } from 'hono/client';
 import type { DeskApi } from '../api/deskApi';
@@ -26,11 +26,14 @@ async function send(...request: Parameters<typeof fetch>): Promise<Response> {
 
 export const api = hc<DeskApi>('/desk/api', { fetch: send });
 
-/** Makes pasted text or a file the whole body of a call. */
-export const asBody = (body: string | File) => ({
-  init: { body },
-  headers: { 'Content-Type': body instanceof File ? 'application/octet-stream' : 'text/plain' },
-});
+/** Request options that send `body` as is. Throws if it exceeds the limit for `kind`. */
+export function prepareUpload(kind: UploadKind, body: string | File) {
+  checkUploadSize(kind, new Blob([body]).size);
+  return {
+    init: { body },
+    headers: { 'Content-Type': body instanceof File ? 'application/octet-stream' : 'text/plain' },
+  };
+}
 
 export const sessionQuery = queryOptions({
   queryKey: ['session'],

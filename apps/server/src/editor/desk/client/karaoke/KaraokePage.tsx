@@ -1,4 +1,4 @@
-import { CHAIN_NAMES, type Chain } from '@hansojeol/study';
+import { CHAIN_NAMES, checkUploadSize, type Chain } from '@hansojeol/study';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { parseResponse } from 'hono/client';
 import { useState } from 'react';
@@ -13,12 +13,21 @@ import { Page } from '../kit/Page';
 import type { RowDecisions } from './decisions';
 import { ListPreview } from './ListPreview';
 
+/**
+ * The file is sent again with each preview and with the import. A browser fails to send one that
+ * has since changed on disk, so the page keeps a copy.
+ */
+async function copyToMemory(file: File): Promise<File> {
+  checkUploadSize('releaseList', file.size);
+  return new File([await file.arrayBuffer()], file.name);
+}
+
 export function KaraokePage() {
   const [chain, setChain] = useState<Chain>('tj');
   const [date, setDate] = useState('');
-  const [picked, setPicked] = useState<{ file: File; at: number }>();
-  const form = picked && { file: picked.file, chain, date: date || undefined };
-  const queryKey = ['karaoke', chain, date, picked?.at];
+  const selection = useMutation({ mutationFn: copyToMemory });
+  const form = selection.data && { file: selection.data, chain, date: date || undefined };
+  const queryKey = ['karaoke', chain, date, selection.submittedAt];
 
   const preview = useQuery({
     queryKey,
@@ -32,13 +41,13 @@ export function KaraokePage() {
         api.karaoke.import.$post({ form: { ...upload, decisions: JSON.stringify(decisions) } }),
       );
     },
-    onSuccess: () => setPicked(undefined),
+    onSuccess: selection.reset,
   });
   const done = importing.data;
 
-  function pick(file: File) {
+  function selectFile(file: File) {
     importing.reset();
-    setPicked({ file, at: Date.now() });
+    selection.mutate(file);
   }
 
   return (
@@ -49,8 +58,9 @@ export function KaraokePage() {
       <div className="list-upload">
         <Choices label="노래방" names={CHAIN_NAMES} value={chain} onChange={setChain} />
         <Field label="날짜가 없는 행의 기준 날짜" type="date" value={date} onChange={setDate} />
-        <FileButton onPick={pick}>목록 파일 고르기</FileButton>
+        <FileButton onPick={selectFile}>목록 파일 고르기</FileButton>
       </div>
+      {selection.error && <Notice tone="danger">{selection.error.message}</Notice>}
       {done && (
         <Notice tone="done">
           가져왔어요. 추가 {done.added}곡 · 변경 {done.changed}곡 · 그대로 {done.unchanged}곡 · 제외{' '}

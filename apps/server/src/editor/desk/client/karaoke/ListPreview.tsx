@@ -4,10 +4,10 @@ import type { PreviewRow } from '../../../../karaoke/previewImport';
 import type { RowError } from '../../../../karaoke/readReleaseList';
 import { Button } from '../kit/Button';
 import { Choices } from '../kit/Choices';
-import { Notice } from '../kit/Notice';
 import { Problem } from '../kit/Problem';
 import { groupOf, isTaken, type Group, type RowDecisions } from './decisions';
 import { ReleaseTable } from './ReleaseTable';
+import { RowErrors } from './RowErrors';
 
 const GROUP_NAMES: Record<Group, string> = {
   unsure: '확인할 곡',
@@ -31,19 +31,7 @@ export function ListPreview({ name, rows, errors, call, onConfirm }: Props) {
 
   return (
     <section className="stack" aria-label="미리 보기">
-      {errors.length > 0 && (
-        <Notice tone="danger">
-          <strong>잘못된 {errors.length}개 행을 고쳐서 다시 올려 주세요.</strong>
-          <ul>
-            {errors.map(({ sheet, row, message }) => (
-              <li key={`${sheet} ${row}`}>
-                {sheet && `${sheet} 시트 `}
-                {row}행: {message}
-              </li>
-            ))}
-          </ul>
-        </Notice>
-      )}
+      {errors.length > 0 && <RowErrors errors={errors} />}
       <div className="list-tools">
         <Choices
           label={name}

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { parseResponse } from 'hono/client';
-import { api, asBody } from '../../api';
+import { api, prepareUpload } from '../../api';
 import { Button } from '../../kit/Button';
 import { FileButton } from '../../kit/FileButton';
 import { Problem } from '../../kit/Problem';
@@ -9,7 +9,8 @@ import type { DetailProps } from './DetailsStep';
 
 export function ArtworkField({ details: { artworkId }, set }: DetailProps) {
   const upload = useMutation({
-    mutationFn: (image: File) => parseResponse(api.artwork.$post({}, asBody(image))),
+    mutationFn: (image: File) =>
+      parseResponse(api.artwork.$post({}, prepareUpload('artwork', image))),
     onSuccess: ({ id }) => set({ artworkId: id }),
   });
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { parseResponse } from 'hono/client';
 import { useLocation } from 'wouter';
-import { asBody } from '../../api';
+import { prepareUpload } from '../../api';
 import { Button } from '../../kit/Button';
 import { Notice } from '../../kit/Notice';
 import { Problem } from '../../kit/Problem';
@@ -23,11 +23,10 @@ export function LyricsStep({ draft, session }: StepProps) {
       ),
   });
 
-  async function replace(lyrics: string | File) {
+  async function replaceLyrics(lyrics: string | File) {
+    const upload = prepareUpload('lyrics', lyrics);
     await session.change(revision =>
-      parseResponse(
-        draftApi.lyrics.$put({ param, query: { revision: String(revision) } }, asBody(lyrics)),
-      ),
+      parseResponse(draftApi.lyrics.$put({ param, query: { revision: String(revision) } }, upload)),
     );
     if (isEmpty) navigate(pathTo(draft, 'details'));
   }
@@ -50,7 +49,7 @@ export function LyricsStep({ draft, session }: StepProps) {
           <Problem error={undo.error} />
         </Notice>
       )}
-      <LyricsForm key={written} draftId={draft.id} initial={written} bringIn={replace} />
+      <LyricsForm key={written} draftId={draft.id} initial={written} bringIn={replaceLyrics} />
     </StepPage>
   );
 }
