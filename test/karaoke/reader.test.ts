@@ -38,6 +38,10 @@ test.each([
     'title rows, gaps and footers',
     `[TJ] 5월 신곡\n,,,\n${CSV.replaceAll('\n', '\n\n')}합계,2\n총 2곡\n※ 매주 갱신`,
   ],
+  [
+    'dates as headings instead of a column',
+    `곡번호,곡명,가수\n■ 2026.05.07 (목)\n-----\n59001,朝の窓,テスト合唱部\n2026년 4월 21일,,\n59002,"ねえ, 待って",=TEST`,
+  ],
   ['a heading between songs', `${HEADER}\n${LINE_A}\n4월 신곡,,,\n${LINE_B}`],
   [
     'a second header in another order',
@@ -96,6 +100,12 @@ test('names that a spreadsheet or JSON holds as numbers or truth values are text
   expect(await read('[{"no":59001,"title":3.14,"singer":"TRUE","date":20260507}]')).toEqual(
     expected,
   );
+});
+
+test('a song whose names resemble a footnote or a total is kept', async () => {
+  const file = '곡명,가수,곡번호\n#1,楽団,59001\nTotal,19,59002\n합계,2,2';
+  const rows = await read(file, { date: '2026-05-07' });
+  expect(rows.map(row => row[1])).toEqual(['#1', 'Total']);
 });
 
 test('a month that Excel made a number or a date still takes its day from --date', async () => {
@@ -164,6 +174,8 @@ test.each([
   ['a title alone', `${CSV},夜,,`, /^4행: 곡번호/],
   ['a number that is none', `${CSV}미정,夜,楽団,2026-05-07`, /^4행: 곡번호\('미정'\)/],
   ['an impossible date', CSV.replace('04-21', '02-30'), /^3행: 날짜\('2026-02-30'\)/],
+  ['a mistyped century', CSV.replace('2026-04', '2206-04'), /^3행: 날짜\('2206-04-21'\)/],
+  ['merged date cells', CSV.replace('2026-04-21', ''), /^3행: .*병합/],
   ['an ambiguous date', CSV.replace('2026-04-21', '3/4/2026'), /2026-03-04인지 2026-04-03인지/],
   ['a month without --date', CSV.replace('2026-04-21', '2026.04'), /^3행: .*--date/],
   ['an unquoted comma', CSV.replaceAll('"', ''), /^3행: .*큰따옴표/],
@@ -185,8 +197,10 @@ test.each([
     workbook({ 가: [], 나: [HEADER.split(','), cells(A).with(1, new Date(0))] }),
     /^'나' 시트 2행: 곡명 .*날짜/,
   ],
+  ['an artist saved as a date', CSV.replace('=TEST', '07월 22일'), /^3행: 가수 .*날짜/],
   ['an endless title', CSV.replace('朝', '朝'.repeat(301)), /300자/],
   ['cut-off JSON', '[{"no":59001,', /JSON/],
+  ['JSON in a code fence', '```json\n[{"no":59001}]\n```', /JSON이 1번째 줄/],
   ['deep JSON', '{"a":'.repeat(50_000), /JSON/],
   ['an old workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /xlsx로 저장/],
   ['a damaged workbook', workbook({ 가: [A] }).subarray(0, 200), /손상/],

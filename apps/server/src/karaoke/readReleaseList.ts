@@ -6,13 +6,14 @@ import {
   mayCountRows,
   missingColumns,
 } from './list/columns';
-import { asMonth, dateReader } from './list/dates';
-import { hasLostLetters, isRemark, readSong, textIn, type ListedRow } from './list/readRow';
+import { createDateReader } from './list/dates';
+import { hasLostLetters, readSong, textIn, type ListedRow } from './list/readRow';
 import { readSheets } from './list/readSheets';
 import { RowFault } from './list/rowFault';
 import { formatRowLocation, type RowLocation } from './list/rowLocation';
 import { sectionsOf, type Section } from './list/sections';
 import type { Cell } from './list/sheet';
+import { selectSongRows } from './list/songRows';
 
 export interface ListOptions {
   chain: Chain;
@@ -48,15 +49,13 @@ function requiredColumns({ sheet, header, body }: Section, chain: Chain) {
 }
 
 function readSection(section: Section, { chain, date }: ListOptions) {
-  const { sheet, isLossy, header, body } = section;
+  const { sheet, isLossy, header } = section;
   const columns = requiredColumns(section, chain);
-  const givesMonths = /월$|month/i.test(textIn(header.cells, columns.date));
-  function dateCell(cells: Cell[]) {
-    const cell = cells[columns.date ?? -1] ?? '';
-    return givesMonths && date ? asMonth(cell) : cell;
-  }
-  const dateColumn = body.map(({ cells }) => dateCell(cells));
-  const readDate = dateReader(dateColumn, date);
+  const songRows = selectSongRows(section, columns, date);
+  const readDate = createDateReader(
+    songRows.map(row => row.dateCell),
+    date,
+  );
   const mayLackNumber = listsBothChains(header.cells);
 
   function isOfOtherChain(cells: Cell[]) {
@@ -65,9 +64,9 @@ function readSection(section: Section, { chain, date }: ListOptions) {
     return mayLackNumber && !/\p{N}/u.test(textIn(cells, columns.chainSongNo));
   }
 
-  return body
-    .filter(({ cells }) => !isRemark(cells, columns) && !isOfOtherChain(cells))
-    .map(({ number: row, cells }): ListedRow | RowError => {
+  return songRows
+    .filter(({ cells }) => !isOfOtherChain(cells))
+    .map(({ number: row, cells, dateCell }): ListedRow | RowError => {
       try {
         if (cells.slice(header.cells.length).some(Boolean)) {
           throw new RowFault('머리글보다 칸이 많으니 쉼표가 든 값은 큰따옴표로 묶어 주세요.');
@@ -78,7 +77,7 @@ function readSection(section: Section, { chain, date }: ListOptions) {
             '저장하면서 일부 글자가 ?로 바뀌었으니 원본을 xlsx나 CSV UTF-8로 저장해 주세요.',
           );
         }
-        return { sheet, row, ...song, ...readDate(dateCell(cells)) };
+        return { sheet, row, ...song, ...readDate(dateCell) };
       } catch (error) {
         if (!(error instanceof RowFault)) throw error;
         return { sheet, row, message: error.message };

@@ -39,7 +39,8 @@ const fullYear = (year: string) => (year.length === 2 ? (year < '80' ? '20' : '1
 const joined = (year = '', ...rest: string[]) =>
   [fullYear(year), ...rest.map(part => part.padStart(2, '0'))].join('-');
 
-const isReal = (listed: string) => isLocalDate(listed) || isLocalDate(`${listed}-01`);
+const isValidDate = (listed: string) =>
+  /^(?:19|20)/.test(listed) && (isLocalDate(listed) || isLocalDate(`${listed}-01`));
 
 /** What a spelling may mean, by the convention that it would follow. Not all are real dates. */
 type Readings = Record<string, string>;
@@ -93,15 +94,22 @@ function dayWithin(month: string, given: LocalDate): LocalDate {
   return given < month ? `${month}-01` : endOfMonth(`${month}-01`);
 }
 
+export const isDateCell = (cell: Cell, given?: LocalDate) =>
+  Object.values(readingsOf(spellingOf(cell), given)).some(isValidDate);
+
 /** Reads the cells of one column, whose other dates tell whether 5/7/2026 is in May. */
-export function dateReader(column: Cell[], given?: LocalDate): (cell: Cell) => ListedDate {
+export function createDateReader(column: Cell[], given?: LocalDate): (cell: Cell) => ListedDate {
   const realReadings = memoize((spelling: string) =>
-    Object.entries(readingsOf(spelling, given)).filter(([, listed]) => isReal(listed)),
+    Object.entries(readingsOf(spelling, given)).filter(([, listed]) => isValidDate(listed)),
   );
   const certain = uniq(column.map(spellingOf))
     .map(spelling => realReadings(spelling))
     .filter(readings => readings.length === 1);
   const proven = new Set(certain.flat().map(([convention]) => convention));
+  // A merged range holds its value in the first cell only.
+  const emptyCellCause = column.some(Boolean)
+    ? '날짜 칸이 비어 있으니 병합한 칸이면 행마다 채우고, 아니면'
+    : '날짜가 없으니';
 
   function listedDateOf(spelling: string): string {
     const readings = realReadings(spelling);
@@ -125,7 +133,7 @@ export function dateReader(column: Cell[], given?: LocalDate): (cell: Cell) => L
     const listedDate = UNDATED.test(spelling) ? '' : listedDateOf(spelling);
     if (listedDate.length === 'YYYY-MM-DD'.length) return { listedDate, releaseDate: listedDate };
     if (given) return { listedDate, releaseDate: dayWithin(listedDate, given) };
-    const lack = listedDate ? `날짜(${quoted(spelling)})에 며칠인지가 없으니` : '날짜가 없으니';
-    throw new RowFault(`${lack} 기준 날짜(--date)를 정해 주세요.`);
+    const cause = listedDate ? `날짜(${quoted(spelling)})에 며칠인지가 없으니` : emptyCellCause;
+    throw new RowFault(`${cause} 기준 날짜(--date)를 정해 주세요.`);
   };
 }

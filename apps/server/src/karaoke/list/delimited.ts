@@ -1,9 +1,10 @@
 import { Refusal } from '@hansojeol/study';
 import { CsvError, parse } from 'csv-parse/sync';
 import { maxBy, trimEnd } from 'es-toolkit';
+import { normalizeText } from '../../normalizeText';
 import { headerScore } from './columns';
 import { checkListLength } from './limits';
-import { tidyCell, type Sheet } from './sheet';
+import type { Sheet } from './sheet';
 
 const DELIMITERS = [',', '\t', ';', '|', '，'] as const;
 const HEADER_WITHIN_LINES = 50;
@@ -53,7 +54,7 @@ export function delimitedSheet(text: string): Sheet {
     if (record.some(holdsRows)) throw unclosedQuote(index + 1);
     return {
       number: index + 1,
-      cells: record.map(cell => tidyCell(cell).replace(TEXT_GUARD, '$1')),
+      cells: record.map(cell => normalizeText(cell).replace(TEXT_GUARD, '$1')),
     };
   });
   return { rows };

@@ -1,8 +1,8 @@
-import { Refusal } from '@hansojeol/study';
 import { isPlainObject, uniq } from 'es-toolkit';
-import { parse } from 'lossless-json';
+import { normalizeText } from '../../normalizeText';
+import { parseJson } from '../../parseJson';
 import { headerScore } from './columns';
-import { tidyCell, type Sheet } from './sheet';
+import type { Sheet } from './sheet';
 
 const MOST_NESTING = 6;
 const MOST_FIELDS = 100;
@@ -21,26 +21,18 @@ function songsIn(value: unknown, depth: number): unknown[] {
 
 function textOf(value: unknown): string {
   const parts = [value].flat().filter(part => typeof part === 'string');
-  return tidyCell(parts.join(','));
+  return normalizeText(parts.join(','));
 }
 
-function parseJson(text: string): unknown {
-  // One object to a line, as `karaoke check` prints them, is a list too.
-  const list = `[${text.replace(/\}(?=[ \r]*\n\s*\{)/g, '},')}]`;
-  try {
-    return parse(list, null, digitsAsWritten => digitsAsWritten);
-  } catch (cause) {
-    const position = Number(/position (\d+)$/.exec(String(cause))?.[1] ?? 0);
-    const line = list.slice(0, position).split('\n').length;
-    throw new Refusal('invalid', `JSON이 ${line}번째 줄에서 끊겼거나 문법에 맞지 않아요.`, {
-      cause,
-    });
-  }
-}
+/** Also accepts JSON Lines, which `karaoke check` prints. Numbers stay strings, as written. */
+const parseDocuments = (text: string) =>
+  parseJson(`[${text.replace(/\}(?=[ \r]*\n\s*\{)/g, '},')}]`, String);
 
 /** Row 1 is the first song. */
 export function jsonSheet(text: string): Sheet {
-  const items = songsIn(parseJson(text), 0).map((song): Item => (isPlainObject(song) ? song : {}));
+  const items = songsIn(parseDocuments(text), 0).map((song): Item =>
+    isPlainObject(song) ? song : {},
+  );
   const fields = uniq(items.flatMap(item => Object.keys(item))).slice(0, MOST_FIELDS);
   const records = [fields, ...items.map(item => fields.map(name => textOf(item[name])))];
   return { rows: records.map((cells, number) => ({ number, cells })) };

@@ -20,6 +20,11 @@ export interface ListedSong {
 export type ListedRow = RowLocation & ListedSong & ListedDate;
 
 const EXCEL_ERROR = /^#(?:NAME\?|REF!|VALUE!|N\/A|DIV\/0!|ERROR)/;
+/** How Excel writes a name that it took for a date, such as 22/7, to CSV. */
+const EXCEL_SHORT_DATE =
+  /^(?:\d\d월 \d\d일|\d\d?-(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec))$/;
+/** A shorter number beside names without letters is more likely a count in a totals row. */
+const MIN_SONG_NUMBER_DIGITS = 4;
 const REMARK =
   /^(?:[※*#]|(?:총|합\s*계|소계|총계|총합|계|전체|출처|비고|(?:grand |sub)?total|sum|source)(?!\p{L}))/iu;
 
@@ -38,16 +43,19 @@ export function isRemark(cells: Cell[], columns: Columns): boolean {
   const filled = cells.map(String).filter(text => /[\p{L}\p{N}]/u.test(text));
   const has = (column: Column) => /\p{L}/u.test(textIn(cells, columns[column]));
   if (has('title') && has('artist') && !/^\d+ ?[곡건]$/.test(filled.at(-1) ?? '')) return false;
+  const songNumber = songNumberIn(textIn(cells, columns.chainSongNo)) ?? '';
+  const hasBothNames = textIn(cells, columns.title) && textIn(cells, columns.artist);
+  if (hasBothNames && songNumber.length >= MIN_SONG_NUMBER_DIGITS) return false;
   if (REMARK.test(filled[0] ?? '')) return true;
-  const isNumbered = songNumberIn(textIn(cells, columns.chainSongNo)) !== undefined;
-  return filled.length <= 1 && !isNumbered && (columns.title === 0 || !has('title'));
+  return filled.length <= 1 && !songNumber && (columns.title === 0 || !has('title'));
 }
 
-function nameIn(cell: Cell, label: string): string {
-  if (cell instanceof Date || EXCEL_ERROR.test(cell)) {
-    const became = cell instanceof Date ? '날짜' : '수식 오류';
+function readName(cell: Cell, label: string): string {
+  const isDate = cell instanceof Date || EXCEL_SHORT_DATE.test(cell);
+  if (isDate || EXCEL_ERROR.test(cell)) {
+    const cellType = isDate ? '날짜' : '수식 오류';
     throw new RowFault(
-      `${label} 칸이 엑셀에서 ${became}로 바뀌었으니 텍스트로 다시 입력해 주세요.`,
+      `${label} 칸이 엑셀에서 ${cellType}로 바뀌었으니 텍스트로 다시 입력해 주세요.`,
     );
   }
   if (cell.length > SONG_LIMITS.nameLength) {
@@ -64,7 +72,7 @@ export function readSong(cells: Cell[], columns: Columns): ListedSong {
   function required(column: keyof typeof REQUIRED) {
     const cell = cells[columns[column] ?? -1];
     if (!cell) throw new RowFault(`${REQUIRED[column]} 칸이 비어 있어요.`);
-    return nameIn(cell, REQUIRED[column]);
+    return readName(cell, REQUIRED[column]);
   }
 
   const chainSongNo = songNumberIn(required('chainSongNo'));
@@ -80,8 +88,8 @@ export function readSong(cells: Cell[], columns: Columns): ListedSong {
     chainSongNo,
     title: required('title'),
     artist: required('artist'),
-    titleKo: nameIn(text('titleKo'), '한글 제목'),
-    artistKo: nameIn(text('artistKo'), '한글 가수명'),
+    titleKo: readName(text('titleKo'), '한글 제목'),
+    artistKo: readName(text('artistKo'), '한글 가수명'),
     country: text('country'),
     writers: `${text('lyricist')} ${text('composer')}`.trim(),
   };

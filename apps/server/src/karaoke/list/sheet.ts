@@ -1,5 +1,3 @@
-import { stripVTControlCharacters } from 'node:util';
-
 /** Only a workbook has date cells. */
 export type Cell = string | Date;
 
@@ -17,11 +15,3 @@ export interface Sheet {
   isLossy?: boolean;
   rows: SheetRow[];
 }
-
-/** One line of NFC text, without the invisible marks that come along with a paste. */
-export const tidyCell = (text: string) =>
-  stripVTControlCharacters(text)
-    .replace(/[\t\n\r\u00a0]+/g, ' ')
-    .replace(/(?!\u200d)[\p{Cc}\p{Cf}]/gu, '')
-    .trim()
-    .normalize('NFC');

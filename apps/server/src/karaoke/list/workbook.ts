@@ -2,14 +2,17 @@ import { Refusal } from '@hansojeol/study';
 import AdmZip from 'adm-zip';
 import { sumBy } from 'es-toolkit';
 import readExcelFile from 'read-excel-file/node';
-import { tidyCell, type Cell, type Sheet } from './sheet';
+import { normalizeText } from '../../normalizeText';
+import type { Cell, Sheet } from './sheet';
 
 const MOST_UNPACKED_BYTES = 200_000_000;
 
 function cellOf(value: unknown): Cell {
   if (value instanceof Date) return value;
   // Excel takes the singer TRUE for a truth value.
-  return typeof value === 'boolean' ? String(value).toUpperCase() : tidyCell(String(value ?? ''));
+  return typeof value === 'boolean'
+    ? String(value).toUpperCase()
+    : normalizeText(String(value ?? ''));
 }
 
 async function unpack(file: Buffer) {
@@ -25,7 +28,7 @@ export async function workbookSheets(file: Buffer): Promise<Sheet[]> {
     throw new Refusal('invalid', '엑셀(xlsx) 파일이 아니거나 손상되어 읽을 수 없어요.', { cause });
   });
   return sheets.map(({ sheet, data }) => ({
-    name: sheets.length > 1 ? tidyCell(sheet) : undefined,
+    name: sheets.length > 1 ? normalizeText(sheet) : undefined,
     rows: data.map((values, index) => ({ number: index + 1, cells: values.map(cellOf) })),
   }));
 }
