@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { stopsIn, wordsIn } from '../../apps/server/src/editor/desk/client/draft/words/stops';
 import { importDictionary } from '../../apps/server/src/editor/lexicon/dictionaries';
 import { startTestServer } from '../support/server';
 import { editorAt, occurrences, surfaces } from './editor';
@@ -76,6 +77,17 @@ describe('bringing lyrics in', () => {
 
 describe('checking words', () => {
   const LYRICS = ['夢を見た', '夢の中で走る', '夢を見た', '走った'];
+
+  test.each(['ballad', 'anime', 'vocaloid'])(
+    '%s.txt flags at most 8 percent of its words',
+    async name => {
+      const { lines } = await editor.call(
+        'POST /drafts',
+        readFileSync(`test/desk/songs/${name}.txt`),
+      );
+      expect(stopsIn(lines).length / wordsIn(lines).length).toBeLessThanOrEqual(0.08);
+    },
+  );
 
   test('a place includes the repeats of its line, and the song every form of the word', async () => {
     const draft = await editor.paste(...LYRICS);
