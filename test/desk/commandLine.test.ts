@@ -3,10 +3,11 @@ import { mkdtemp, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import AdmZip from 'adm-zip';
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { openDeskSession } from '../../apps/server/src/editor/access/sessions';
 import { dumpTables } from '../support/database';
 import { startTestServer } from '../support/server';
+import { editorAt } from './editor';
 
 // Each test starts several processes, some of which load the analyser.
 vi.setConfig({ testTimeout: 180_000 });
@@ -80,6 +81,35 @@ test('publish names a missing word, remembers its answer, and take-down withdraw
 
   expect((await editor('take-down', ...name)).code).toBe(0);
   expect((await song()).lines).toEqual([]);
+});
+
+describe('republishing a song that was edited at the desk', () => {
+  async function republish(title, ...options) {
+    const desk = await editorAt(server);
+    const draft = await desk.edit(await desk.paste('夢を見た'), '夢', {
+      word: { meaningKo: '단꿈' },
+    });
+    const cues = [{ translationKo: '꿈을 꿨다', startMs: 4000 }];
+    const { songId } = await desk.publish(await desk.type(draft, { title, artist: '楽団', cues }));
+    const lyrics = await saved('longer.txt', '夢を見た\n朝が来る');
+    await editor('publish', lyrics, '--title', title, '--artist', '楽団', ...options);
+    return (await server.call(`GET /v1/songs/${songId}`)).body.lines;
+  }
+
+  test('keeps the words, translations and times of unchanged lines', async () => {
+    expect(await republish('一の夢')).toMatchObject([
+      { translationKo: '꿈을 꿨다', startMs: 4000, tokens: [{ meaningKo: '단꿈' }, {}, {}] },
+      { text: '朝が来る', startMs: null },
+    ]);
+  });
+
+  test('replaces only the words when a corrections file is given', async () => {
+    const corrections = await saved('dream.json', '[{ "surface": "夢", "meaningKo": "몽상" }]');
+    expect(await republish('二の夢', '--corrections', corrections)).toMatchObject([
+      { translationKo: '꿈을 꿨다', startMs: 4000, tokens: [{ meaningKo: '몽상' }, {}, {}] },
+      { text: '朝が来る', startMs: null },
+    ]);
+  });
 });
 
 test('a dictionary is imported whole or not at all, and a new revision replaces it', async () => {

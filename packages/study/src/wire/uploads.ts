@@ -5,6 +5,7 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 export const MAX_UPLOAD_BYTES = {
   lyrics: BYTES_PER_MEGABYTE,
+  corrections: BYTES_PER_MEGABYTE,
   artwork: 10 * BYTES_PER_MEGABYTE,
   /** Enough for years of releases. The command line accepts a whole songbook. */
   releaseList: 5 * BYTES_PER_MEGABYTE,
@@ -14,6 +15,7 @@ export type UploadKind = keyof typeof MAX_UPLOAD_BYTES;
 
 const MESSAGE_SUBJECTS: Record<UploadKind, string> = {
   lyrics: '가사는',
+  corrections: '교정 파일은',
   artwork: '앨범 이미지는',
   releaseList: '목록 파일은',
 };

@@ -1,15 +1,22 @@
 import type { AnalysedLine } from '@hansojeol/lyrics/analyser';
-import { applyCorrections, correctionsSchema, forLearners } from '@hansojeol/lyrics/corrections';
-import { decodeText, readLyrics } from '@hansojeol/lyrics/files';
-import { field, MAX_UPLOAD_BYTES, Refusal, type Genre } from '@hansojeol/study';
+import { forLearners } from '@hansojeol/lyrics/corrections';
+import { readLyrics } from '@hansojeol/lyrics/files';
+import { MAX_UPLOAD_BYTES, type Genre } from '@hansojeol/study';
 import { zipWith } from 'es-toolkit';
 import { saveArtwork } from '../../catalog/artwork';
 import { publishSong } from '../../catalog/publish';
+import { lockCatalogue } from '../../catalog/saveSong';
 import { videoIdOf } from '../../catalog/songRecord';
+import { songDetail } from '../../catalog/songs';
 import { withDatabase } from '../../database/connect';
+import { closeAnsweredReports } from '../../feedback/wordReports';
 import { readDatabaseUrl } from '../../settings';
 import { inlineAnalysis } from '../analysis';
+import { carryOver } from '../drafts/carryOver';
 import { allOwnEntries, entryFor, saveOwnEntry } from '../lexicon/entries';
+import { songIdByName } from '../songs';
+import { parseCorrections } from './correctionsFile';
+import { correctLyrics } from './correctLyrics';
 import { readInput } from './readInput';
 
 export interface PublishOptions {
@@ -27,16 +34,6 @@ export interface PublishOptions {
   lexicon: boolean;
 }
 
-async function readCorrections(path: string) {
-  const text = decodeText(await readInput(path));
-  try {
-    return field.parse(correctionsSchema, JSON.parse(text));
-  } catch (error) {
-    if (!(error instanceof SyntaxError)) throw error;
-    throw new Refusal('invalid', `${path} 파일이 올바른 JSON이 아니에요.`);
-  }
-}
-
 /** The corrected words that stand where the analyser had no meaning. */
 const answersIn = (analysed: AnalysedLine[], corrected: AnalysedLine[]) =>
   zipWith(analysed, corrected, (before, after) =>
@@ -47,9 +44,20 @@ const answersIn = (analysed: AnalysedLine[], corrected: AnalysedLine[]) =>
     ),
   ).flat();
 
+/** The tokens of `lines`, with the translations and times of `source`. */
+const copyCues = (lines: AnalysedLine[], source: AnalysedLine[]) =>
+  zipWith(lines, source, (line, { translationKo, startMs, endMs }) => ({
+    ...line,
+    translationKo,
+    startMs,
+    endMs,
+  }));
+
 export async function publish(file: string, options: PublishOptions) {
   const source = readLyrics(await readInput(file, MAX_UPLOAD_BYTES.lyrics));
-  const corrections = options.corrections ? await readCorrections(options.corrections) : [];
+  const corrections = options.corrections
+    ? parseCorrections(await readInput(options.corrections, MAX_UPLOAD_BYTES.corrections))
+    : undefined;
   const artwork = options.artwork
     ? await readInput(options.artwork, MAX_UPLOAD_BYTES.artwork)
     : undefined;
@@ -67,10 +75,16 @@ export async function publish(file: string, options: PublishOptions) {
   const published = await withDatabase(readDatabaseUrl(), async db => {
     const analysis = inlineAnalysis();
     const analysed = await analysis.analyse(source, { entries: await allOwnEntries(db) });
-    const corrected = applyCorrections(analysed, corrections);
-    const answers = options.lexicon ? answersIn(analysed, corrected) : [];
-    const lines = corrected.map(forLearners);
+    const corrected = correctLyrics(analysed, corrections ?? []);
+    const answers = corrections && options.lexicon ? answersIn(analysed, corrected) : [];
     return db.transaction(async tx => {
+      await lockCatalogue(tx);
+      const songId = await songIdByName(tx, options);
+      const previous = songId ? await songDetail(tx, songId) : undefined;
+      const merged = carryOver(previous?.lines ?? [], corrected);
+      // Like any other option, `--corrections` replaces the stored value only when it is given.
+      const lines = (corrections ? copyCues(corrected, merged) : merged).map(forLearners);
+      if (previous) await closeAnsweredReports(tx, previous, lines);
       for (const word of answers) await saveOwnEntry(tx, entryFor(word));
       const artworkId = artwork && (await saveArtwork(tx, artwork));
       return publishSong(tx, analysis, { record: { ...record, artworkId }, lines });
