@@ -45,7 +45,8 @@ async function loadArrayBuffer(name: string): Promise<ArrayBufferLike> {
   const main = createRequire(import.meta.url).resolve('@patdx/kuromoji');
   const zipped = await readFile(join(main, '../../dict', name));
   const size = zipped.readUInt32LE(zipped.length - 4);
-  return gunzipSync(zipped, { chunkSize: size + 4 }).buffer;
+  // A larger chunk would leave uninitialised bytes at the end, which kuromoji reads as records.
+  return gunzipSync(zipped, { chunkSize: size }).buffer;
 }
 
 function baseReadingOf(spelling: string, reading: string, base: string, conjugation: string) {
