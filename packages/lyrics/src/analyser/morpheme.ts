@@ -23,8 +23,8 @@ export interface Candidate {
   left: number;
   right: number;
   cost: number;
-  /** A further cost, unless the rest of the line matches. */
-  surcharge?: { cost: number; exceptBefore: RegExp };
+  /** A further cost, unless the sticky `exception` matches at the morpheme's end offset. */
+  surcharge?: { cost: number; exception: RegExp };
 }
 
 /** A morpheme at its place in the normalised line. */

@@ -55,10 +55,10 @@ export const DERIVATIONS: Derivation[] = [
   { of: ['adverb'], shape: /..に$/, undo: dropping(1), from: ['na-adjective', 'adverb'], form: '부사형' },
   { of: ['adverb'], shape: /..[もは]$/, undo: dropping(1), from: ['adverb'], form: '강조' },
   { of: ['adnominal'], shape: /..な$/, undo: dropping(1), from: ['na-adjective'], form: '수식' },
-  // お空, 彼女ら, 僕たち
+  // おかけ, お空, 彼女ら, 僕たち
+  { of: NOUNS, shape: /^お.+[えけげせてねべめれきちびみり]$/, undo: text => `${text.slice(1)}る`, from: ['ichidan'], form: '공손' },
   { of: NOUNS, shape: /^[おご]../, undo: text => text.replace(/^[おご御]/, ''), from: NOUNS, form: '공손' },
   { of: NOUNS, shape: /^お.+[いきぎしちびみり]$/, undo: text => withVowel(text.slice(1), 'u'), from: ['godan'], form: '공손' },
-  { of: NOUNS, shape: /^お../, undo: text => `${text.slice(1)}る`, from: ['ichidan'], form: '공손' },
   { of: ['pronoun'], shape: /..(ら|たち)$/, undo: text => text.replace(/(ら|等|たち|達)$/, ''), from: ['pronoun'], form: '복수' },
   // The 空 of 茜空, and メロディ and メロディー
   { of: ['suffix'], shape: /^[がぎぐげござじずぜぞだぢづでどばびぶべぼ]/, undo: unvoiced, from: ['suffix', ...NOUNS] },

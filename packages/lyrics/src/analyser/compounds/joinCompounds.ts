@@ -1,9 +1,10 @@
 import { hasKanji, hasKatakana, toHiragana } from '../../japanese';
-import { isGrammar } from '../../lexicon';
+import { isGrammar, lookUp, type Query } from '../../lexicon';
 import { asItStands, tagOf } from '../lattice/wordSource';
 import {
   is,
   NOUN,
+  POTENTIAL_VERB,
   readingOf,
   spanning,
   spellingOf,
@@ -11,6 +12,7 @@ import {
   type Context,
   type Piece,
 } from '../morpheme';
+import { POTENTIAL } from '../rules/endings';
 import { joining } from '../step';
 import { listedEntry } from './listedEntry';
 import { isBeforeEnding, runsAt, type Run } from './run';
@@ -34,6 +36,24 @@ const asInflected: Join = (run, { lexicon }) => {
     baseReading: entry.reading,
     tag: isGrammar(entry.pos) ? '助動詞' : tag,
     entry,
+  });
+};
+
+/** 巡り + 逢える: the potential form of a listed compound verb. */
+const joinPotentialVerb: Join = ({ parts, first, last, lead }, { lexicon }) => {
+  const { morpheme } = last;
+  if (parts.length > 2 || first.morpheme.form !== '連用形' || !is(last, /^動詞,(自立|非自立)/))
+    return undefined;
+  const base = lead + morpheme.base;
+  const baseReading = first.morpheme.reading + morpheme.baseReading;
+  const query: Query = { spelling: base, reading: baseReading, pos: ['ichidan'], isDerived: true };
+  if (!hasKanji(base) || !lookUp(lexicon, query)?.forms.includes(POTENTIAL)) return undefined;
+  return spanning(parts, {
+    ...uninflected(spellingOf(parts), readingOf(parts), '動詞,自立'),
+    base,
+    baseReading,
+    conjugation: POTENTIAL_VERB,
+    form: morpheme.form,
   });
 };
 
@@ -67,7 +87,10 @@ const asPartlyKana: Join = (run, { lexicon }) => {
 
 const isNominal = ({ morpheme }: Piece) =>
   hasKanji(morpheme.spelling) &&
-  (/^(名詞|接頭詞)/.test(morpheme.tag) || /連用形|ガル接続|特殊２/.test(morpheme.form));
+  (/^(名詞|接頭詞|副詞)/.test(morpheme.tag) || /連用形|ガル接続|特殊２/.test(morpheme.form));
+
+/** 一言一句 */
+const FOUR_KANJI_IDIOM = /^([一二三四五六七八九十百千万]\p{sc=Han}){2}$/u;
 
 /** 牛 + 丼: JMdict knows how the nouns sound together. */
 const asDictionaryWord: Join = (run, { dictionary }) => {
@@ -76,8 +99,8 @@ const asDictionaryWord: Join = (run, { dictionary }) => {
   const spelling = spellingOf(parts);
   // Songs drop particles, so 君 + 色 or 空 + 見上げ meet by chance.
   const mayBeChance =
-    parts.some(part => is(part, /代名詞|数量/)) ||
-    (last.morpheme.form === '連用形' && !first.morpheme.form);
+    (parts.some(part => is(part, /代名詞|数量/)) && !FOUR_KANJI_IDIOM.test(spelling)) ||
+    (last.morpheme.form === '連用形' && is(first, /^名詞/));
   const words = dictionary.spelled(spelling).filter(word => word.isCommon || !mayBeChance);
   const likeliest = words.filter(word => word.isCommon === words[0]?.isCommon);
   const word = likeliest.find(({ reading }) => reading === readingOf(parts)) ?? likeliest[0];
@@ -101,6 +124,7 @@ export const joinCompounds = joining(/../, (pieces, index, context) => {
   for (const run of runsAt(pieces, index, (lead, last) => couldStartWord(lead, last, context))) {
     const joined =
       asInflected(run, context) ??
+      joinPotentialVerb(run, context) ??
       asListed(run, context) ??
       asPartlyKana(run, context) ??
       asDictionaryWord(run, context);

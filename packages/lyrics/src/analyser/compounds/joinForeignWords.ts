@@ -33,7 +33,13 @@ function areScraps(pieces: Piece[], lexicon: Lexicon): boolean {
     words.length === pieces.length &&
     entries.some(isLoanword) &&
     entries.some(entry => entry && !isLoanword(entry));
+  // The ル of インストルメンタル is no verb ending.
+  const hasStrayEnding = pieces.some(
+    (piece, index) =>
+      piece.morpheme.conjugation.startsWith('文語') && !pieces[index - 1]?.morpheme.form,
+  );
   return (
+    hasStrayEnding ||
     isHalfLoan ||
     (pieces.some(piece => lengthOf(piece) < 3) && (!words.length || entries.some(isScrap)))
   );

@@ -17,7 +17,9 @@ const GRAMMAR = /^助|助動詞語幹|^名詞,非自立|^動詞,接尾/;
 const TELLING_LENGTH = 5;
 
 /** の + に and じゃ + ない join; an ending that belongs to the verb before it does not. */
-function isGrammarMeant(spelling: string, { parts, first }: Run): boolean {
+function isGrammarMeant(spelling: string, { parts, first, next }: Run): boolean {
+  // 失くしたもの + の + 重さ
+  if (spelling === 'ものの' && isWord(next)) return false;
   const isEnding =
     is(first, /接続助詞|接尾/) ||
     (is(first, /^助動詞/) && !/^(で|じゃ)$/.test(first.morpheme.spelling));
@@ -35,10 +37,20 @@ function isWordMeant({ lemma, reading, pos }: LexiconEntry, spelling: string, ru
   // 彼 + の is not あの, although that can be spelled 彼の.
   if (isOddSpelling && (pos === 'adnominal' || reading[0] !== first.morpheme.reading[0]))
     return false;
+  // 誰 + が is not the literary たが.
+  if (hasGrammar && pos === 'adnominal' && reading[0] !== first.morpheme.reading[0]) return false;
   if (!isWord(previous) && !isWord(next) && (isDistinct || lemma === spelling)) return true;
   // そこ + で is more often "there" than "therefore".
   if (isAffix(pos) || pos === 'conjunction' || pos === 'interjection')
     return spelling.length >= TELLING_LENGTH;
+  // 嫌 + に + なる is not the adverb いやに.
+  if (
+    pos === 'adverb' &&
+    isOddSpelling &&
+    spelling.endsWith('に') &&
+    next?.morpheme.base === 'なる'
+  )
+    return false;
   // 歩いて + いけ + ない is no prohibition.
   if (is(first, /非自立/) && /^[てで]$/.test(previous?.morpheme.spelling ?? '')) return false;
   if (is(first, pos === 'expression' ? /^助動詞/ : /^助/) || (hasGrammar && is(first, /接尾/)))

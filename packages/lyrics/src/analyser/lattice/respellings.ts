@@ -35,9 +35,11 @@ const lengthened = (spellings: Record<Vowel, string>) => (text: string) =>
 
 const unslurred = (vowel: Vowel) => (text: string) =>
   text.replace(
-    /([けげせぜてでねべめれ])[えぇー]/g,
+    /(?<=\p{L})([けげせぜてでねべめれ])[えぇー]/gu,
     (_, kana: string) => `${withVowel(kana, vowel)}い`,
   );
+
+const SLURRED_UI = /([りみち])[いぃー](?=[なよぜわ]?(?![ぁ-ゖ])|んだ|けど|から)/g;
 
 const OLD_KANA: Record<string, string> = {
   ゐ: 'い',
@@ -76,6 +78,12 @@ const HABITS: (Omit<Respelling, 'text'> & { respell(text: string): string })[] =
   // やべえ, すげー
   { cost: 2000, respell: unslurred('a'), only: ADJECTIVE },
   { cost: 2000, respell: unslurred('o'), only: ADJECTIVE },
+  // だりぃ, ねみい
+  {
+    cost: 2000,
+    respell: text => text.replace(SLURRED_UI, (_, kana: string) => `${withVowel(kana, 'u')}い`),
+    only: ADJECTIVE,
+  },
   // ゐる, しづか
   { cost: 2500, respell: text => text.replace(ANY_OLD_KANA, old => OLD_KANA[old] ?? old) },
 ];

@@ -77,6 +77,12 @@ function addPath(
     });
 }
 
+function getSurcharge({ surcharge }: Candidate, text: string, end: number): number {
+  if (!surcharge) return 0;
+  surcharge.exception.lastIndex = end;
+  return surcharge.exception.test(text) ? 0 : surcharge.cost;
+}
+
 function addWords(
   lattice: Lattice,
   paths: Path[],
@@ -84,6 +90,8 @@ function addWords(
   vocabulary: Vocabulary,
   { text, cost, only }: Respelling,
 ) {
+  // A stretched vowel belongs to the word before it: 手ぇ + 出す.
+  if (text[start] === OMITTED) return;
   const { line } = lattice;
   let prefix: Prefix | null = vocabulary.start();
   // A respelling adds only the words that it changes.
@@ -92,14 +100,13 @@ function addWords(
     const unit = text.charCodeAt(end - 1);
     const isChanged = unit !== line.charCodeAt(end - 1);
     applies ||= isChanged;
-    const isOmitted = isChanged && text[end - 1] === OMITTED && end > start + 1;
+    const isOmitted = isChanged && text[end - 1] === OMITTED;
     if (!isOmitted) prefix = vocabulary.extend(prefix, unit);
     if (!prefix?.contenders.length || !applies) continue;
     if (cost && INTO_KATAKANA.test(line.slice(start, end + 1))) continue;
     for (const candidate of prefix.contenders) {
       if (only && !only.test(candidate.morpheme.tag)) continue;
-      const { surcharge } = candidate;
-      const extra = surcharge && !surcharge.exceptBefore.test(text.slice(end)) ? surcharge.cost : 0;
+      const extra = getSurcharge(candidate, text, end);
       if (extra < Infinity)
         addPath(lattice, paths, candidate, prefix.candidates, end, cost + extra);
     }

@@ -33,6 +33,9 @@ function listedCost(spelling: string, entry: LexiconEntry): number {
   if (hasKanji(spelling) || !hasHiragana(spelling)) return usual - 500;
   // Long runs of kana rarely spell a word by chance, and easy words are the ones left in kana.
   const unlisted = spellingsOf(entry).includes(spelling) ? 0 : 1200;
+  // あいたい is 会いたい rather than 相対.
+  if (unlisted && /[たな]い$/.test(spelling) && !inflects(entry.pos))
+    return usual + 1000 * difficultyOf(entry);
   return usual + unlisted + 300 * difficultyOf(entry) - 400 * Math.min(spelling.length - 2, 4);
 }
 

@@ -1,4 +1,5 @@
 import { minBy } from 'es-toolkit';
+import { readingsOfKanji } from '../../furigana';
 import { hasKanji } from '../../japanese';
 import { difficultyOf } from '../../lexicon';
 import { matchOf, perMorpheme } from '../matchOf';
@@ -22,13 +23,12 @@ function byContext(piece: Piece, stem: string, okurigana: string, text: string) 
   return undefined;
 }
 
-function rarityOf(morpheme: Morpheme, { lexicon, dictionary }: Context): number {
+function getRarity(morpheme: Morpheme, { lexicon, dictionary }: Context): number {
   const { base, baseReading } = morpheme;
   const entry = matchOf(lexicon, morpheme)?.entry;
-  const isCommon = dictionary
-    .spelled(base)
-    .some(word => word.isCommon && word.reading === baseReading);
-  return (entry ? difficultyOf(entry) : 6) + (entry?.lemma === base ? 0 : 4) + (isCommon ? 0 : 4);
+  const word = dictionary.spelled(base).find(({ reading }) => reading === baseReading);
+  const lexiconRarity = (entry ? difficultyOf(entry) : 7) + (entry?.lemma === base ? 0 : 4);
+  return lexiconRarity + (word?.isCommon ? 0 : 4) + (word || entry ? 0 : 3);
 }
 
 /** IPADIC's first reading is sometimes one that neither the lexicon nor JMdict thinks usual. */
@@ -36,8 +36,8 @@ const byCurrency = perMorpheme((_, morpheme, piece: Piece, context: Context) => 
   const words = substitutesFor(piece).filter(
     other => !isAffixed(other) && other.conjugation !== POTENTIAL_VERB,
   );
-  const best = minBy(words, other => rarityOf(other, context));
-  return best && rarityOf(best, context) + 2 < rarityOf(morpheme, context) ? best : undefined;
+  const best = minBy(words, other => getRarity(other, context));
+  return best && getRarity(best, context) + 2 < getRarity(morpheme, context) ? best : undefined;
 });
 
 function isInCompound(pieces: Piece[], index: number): boolean {
@@ -58,8 +58,9 @@ function isInCompound(pieces: Piece[], index: number): boolean {
 export const chooseReadings: Step = (pieces, context) =>
   pieces.map((piece, index) => {
     const { spelling, reading } = piece.morpheme;
-    if (piece.rivals.every(rival => rival.morpheme.reading === reading) || !hasKanji(spelling))
-      return piece;
+    if (spelling === reading || !piece.rivals.length || !hasKanji(spelling)) return piece;
+    const hasOneReading = piece.rivals.every(rival => rival.morpheme.reading === reading);
+    if (hasOneReading && !NOUN_READINGS[spelling]) return piece;
     // Only the editor's own words come out of the lattice with an entry.
     if (piece.rivals[0]?.morpheme.entry) return piece;
     const okurigana = okuriganaOf(piece.morpheme);
@@ -70,7 +71,11 @@ export const chooseReadings: Step = (pieces, context) =>
     const settled =
       (title && readAs(piece, title)) || byContext(piece, stem, okurigana, context.text);
     if (settled) return { ...piece, morpheme: settled, readBy: 'context' };
-    if (isInCompound(pieces, index)) return piece;
+    const isUnlistedNoun =
+      is(piece, /^名詞,一般/) &&
+      !matchOf(context.lexicon, piece.morpheme) &&
+      !readingsOfKanji(spelling).on.includes(reading);
+    if (isInCompound(pieces, index) && !isUnlistedNoun) return piece;
 
     const usual = USUAL_READINGS.get(stem)
       ?.map(reading => readAs(piece, reading + okurigana))

@@ -23,6 +23,8 @@ export const substitutesFor = ({ morpheme, rivals }: Piece): Morpheme[] =>
 export function readAs(piece: Piece, reading: string): Morpheme | undefined {
   const { morpheme } = piece;
   if (morpheme.reading === reading) return morpheme;
-  const other = substitutesFor(piece).find(substitute => substitute.reading === reading);
-  return other ?? (voiced(morpheme.reading) === reading ? { ...morpheme, reading } : undefined);
+  const substitutes = substitutesFor(piece).filter(substitute => substitute.reading === reading);
+  if (voiced(morpheme.reading) !== reading) return substitutes[0];
+  // A voiced noun keeps its own entry, unless it is a suffix with another: 戻り川, but 先生方.
+  return substitutes.find(other => isAffixed(other) || other.form) ?? { ...morpheme, reading };
 }

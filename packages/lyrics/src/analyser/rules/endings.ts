@@ -9,6 +9,7 @@ const table = (names: Names) =>
 export const NEGATIVE = '부정';
 export const PASSIVE = '수동';
 export const POTENTIAL = '가능';
+export const PROGRESSIVE = '진행·상태';
 export const CONNECTIVE = '연결';
 
 /** What joins the verb or adjective before it, by IPADIC's tag and base, and what the step is called. */
@@ -48,7 +49,7 @@ export const ENDINGS: [tag: RegExp, names: Map<string, string>][] = [
   [
     /^(動詞|形容詞),非自立/,
     table({
-      'てる でる とる どる': '진행·상태',
+      'てる でる とる どる': PROGRESSIVE,
       'ちゃう じゃう ちまう じまう': '~해 버리다',
       'とく どく': '~해 두다',
       'てく でく': '~해 가다',
@@ -65,7 +66,7 @@ export const ENDINGS: [tag: RegExp, names: Map<string, string>][] = [
 
 /** Verbs that only colour the verb before て. Giving and receiving stay words of their own. */
 export const AFTER_TE = table({
-  'いる る おる': '진행·상태',
+  'いる る おる': PROGRESSIVE,
   ある: '결과 상태',
   しまう: '~해 버리다',
   おく: '~해 두다',
@@ -74,6 +75,14 @@ export const AFTER_TE = table({
   くる: '~해 오다',
   みる: '~해 보다',
   も: '양보',
+});
+
+/** Endings that follow て directly when the い of いる is dropped: 待ってます, 浮かんでた. */
+export const AFTER_ELIDED_IRU = table({
+  'ます まし ませ ましょ': '정중',
+  た: '과거',
+  たら: '가정',
+  'たい たく たかっ': '희망',
 });
 
 /** Endings whose name depends on their spelling or origin. */

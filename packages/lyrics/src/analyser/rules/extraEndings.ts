@@ -46,6 +46,8 @@ export const EXTRA_ENDINGS: Row[] = [
   ['なきゃ', '의무·부정 조건', NAI, NAI, 5000],
   ['やし', '강조', MASU, BEFORE_NAI, 5000], // 眠れやしない
   ['てって', '~해 가 줘', TE, TE, 7500], // 連れてって
+  ['だって', '양보', DE, 'たって 助詞', 9000], // 叫んだって
+  ...afterTe('った', '~해 갔다', TA, 7500), // 消えてった
   ...afterTe('ん', '진행·상태', NO, 5500), // してんだ
   ...afterTe('ん', '진행·상태', TA, 8000), // してんの
   ...afterTe('らん', '계속 ~할 수 있다', BEFORE_NAI, 6000), // やってらんない
@@ -54,6 +56,12 @@ export const EXTRA_ENDINGS: Row[] = [
   ...afterTe('ごらん', '~해 보렴', MASU, 3000),
   ...afterTe('こう', '~해 가자', MASU, 7500), // 歩いてこう
   ...afterTe('け', '~해 가라', MASU, 7500), // 飛んでけ
+];
+
+/** Final particles that IPADIC lacks. `context` must match at the particle's end offset. */
+export const EXTRA_FINAL_PARTICLES: [spelling: string, cost: number, context: RegExp][] = [
+  ['だい', 3000, /(?<=(ん|どう|誰|だれ|何|どこ|いつ|どれ|どっち|なぜ)だい)(?![ぁ-ゖ])/y],
+  ['ってんだ', 3000, /(?<=([るうくすい]か|[だろる])ってんだ)よ?(?!\p{L})/uy],
 ];
 
 /** Stands in the place of these endings' conjugation. */

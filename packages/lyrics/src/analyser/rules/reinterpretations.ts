@@ -31,11 +31,12 @@ export const REINTERPRETATIONS: Reinterpretation[] = [
     next: /^\p{sc=Han}{2} 名詞,(一般|サ変|形容動詞)/u,
     around: /(?<!を)_/,
   },
-  // 眠り給え
+  // 眠り給え, 叫び続けろ, ありはしない
   {
     from: /^\S*[ぁ-ゖ] 名詞,(一般|サ変)/,
     to: / 動詞,自立.* 連用形/,
-    around: /_(給[えうへふいひ]|なさい|ながら|やす[いかく])/,
+    around:
+      /_(給[えうへふいひ]|なさい|ながら|やす[いかく]|続け|つづけ|始め|たって(?!も)|がち|っぱなし|[はもや](しな[いかく]|しね|せず|せぬ))/,
   },
   // 遠くまで
   {
@@ -60,6 +61,31 @@ export const REINTERPRETATIONS: Reinterpretation[] = [
     to: / 動詞,自立 五段.* 命令ｅ/,
     around: new RegExp(`_${PHRASE_END}`),
   },
+  // 壁を砕け: the intransitive 砕ける takes no object.
+  {
+    from: / 一段 連用形 ([剥砕解焼抜裂引欠]ける|ほどける|脱げる|[切振割折取撮売釣破]れる) /,
+    to: / 動詞,自立 五段.* 命令ｅ/,
+    around: new RegExp(`を[^がは ]*_${PHRASE_END}`),
+  },
+  // 光あれ
+  {
+    from: /^あれ (名詞|感動詞)/,
+    to: / 動詞,自立.* 命令ｅ ある/,
+    around: /\p{sc=Han}_(?!\p{L})/u,
+    previous: / 名詞,(一般|サ変)/,
+  },
+  // 寒っ
+  {
+    from: /^\p{sc=Han} (名詞|副詞|接頭詞)/u,
+    to: / 形容詞,自立.* ガル接続/,
+    around: /_[っッ](?![ぁ-ヴ])/,
+  },
+  // 怖いもんはない has the noun, and いいもんね the particle.
+  {
+    from: /^もん 名詞,非自立/,
+    to: / 名詞,一般.* もん$/,
+    around: /_([はがをもに\p{sc=Han}]|な[いしんら]|ばっ?か|だけ)/u,
+  },
   { from: /^くれ 動詞.* 連用形/, to: / 命令ｅ くれる/, around: /[てで]_(?![ぁ-ゖ])/ },
   // 願い, standing alone
   {
@@ -71,8 +97,13 @@ export const REINTERPRETATIONS: Reinterpretation[] = [
   {
     from: / 一段 .* (進める|立てる|近づける|近付ける|休める|向ける) /,
     to: / 一段・可能/,
-    around: /^[^を]*(([前先次日来人君緒]に|へ)[はも]?_(?!て)|_(な[いくか]|ず))|[前上下]を_/,
+    around:
+      /^[^を]*(([前先次日来人君緒]に|へ)[はも]?_(?![てた、])|_(な[いくか]|ず|ね[えぇー]))|[前上下]を_/,
   },
+  // The lexicon's いける, "to be good", is written in kana.
+  { from: / 動詞,自立 一段 .* 行ける /, to: / 一段・可能/ },
+  // なんて素敵な
+  { from: /^なんて 助詞/, to: / 副詞/, around: /(^|[ 、])_/, next: / (形容詞,自立|名詞,形容動詞)/ },
   // 恋しや, 悲しきや
   { from: /^や 助/, to: / 助詞,終助詞/, previous: / (形容詞|助動詞) .*(基本形|体言接続)| 形容詞,/ },
   // 寂しくなんか, 一度きり

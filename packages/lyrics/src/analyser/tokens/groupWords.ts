@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { GAP, is, type Piece } from '../morpheme';
 import {
+  AFTER_ELIDED_IRU,
   AFTER_NA_ADJECTIVE,
   AFTER_TE,
   CONNECTIVE,
@@ -9,6 +10,7 @@ import {
   NEGATIVE,
   PASSIVE,
   POTENTIAL,
+  PROGRESSIVE,
   SPECIAL_ENDINGS,
 } from '../rules/endings';
 import { EXTRA, EXTRA_ENDINGS } from '../rules/extraEndings';
@@ -25,7 +27,7 @@ export interface Word {
 const TRAILING_SOUND = /^[ー〜っッぁぃぅぇぉァィゥェォ]+$/;
 const COPULA = /特殊・(ダ|デス)/;
 
-function endingName(last: Piece, next: Piece): string | undefined {
+function getEndingName(last: Piece, next: Piece): string | undefined {
   const { spelling, base, tag, conjugation } = next.morpheme;
   if (!last.morpheme.form) {
     const takesIn =
@@ -36,6 +38,8 @@ function endingName(last: Piece, next: Piece): string | undefined {
   if (base === 'う' && COPULA.test(last.morpheme.conjugation)) return '추측';
   // ませんでした and ずに add no step of their own.
   if (['んでし', 'ずに'].includes(last.morpheme.spelling + spelling)) return '';
+  if (last.morpheme.spelling === 'ない' && spelling === 'で' && is(last, /^助動詞/))
+    return CONNECTIVE;
   if (base === 'ない' && last.morpheme.form === '連用テ接続') return NEGATIVE;
   const kind = `${spelling} ${conjugation}`;
   const special = SPECIAL_ENDINGS.find(([pattern]) => pattern.test(kind));
@@ -58,12 +62,16 @@ function passiveName(last: Piece, next: Piece, after?: Piece): string {
 }
 
 /** Adds the piece to the word if it is one of its endings. */
-function takeEnding(word: Word, next: Piece, after?: Piece): boolean {
+function attachEnding(word: Word, next: Piece, after?: Piece): boolean {
   const last = word.endings.at(-1) ?? word.head;
-  const helper = word.forms.at(-1) === CONNECTIVE && AFTER_TE.get(next.morpheme.base);
-  const name = helper || endingName(last, next);
+  const { base } = next.morpheme;
+  const isAfterTe = word.forms.at(-1) === CONNECTIVE;
+  const helper = isAfterTe && AFTER_TE.get(base);
+  const elided = isAfterTe && is(next, /^助動詞/) && AFTER_ELIDED_IRU.get(next.morpheme.spelling);
+  const name = helper || elided || getEndingName(last, next);
   if (name === undefined) return false;
-  if (helper) word.forms.pop();
+  if (helper || elided) word.forms.pop();
+  if (elided) word.forms.push(PROGRESSIVE);
   if (name) word.forms.push(name === PASSIVE ? passiveName(last, next, after) : name);
   word.endings.push(next);
   return true;
@@ -80,7 +88,8 @@ export function groupWords(pieces: Piece[]): Word[] {
     const word = words.at(-1);
     const continues =
       word?.end === piece.start &&
-      (TRAILING_SOUND.test(piece.morpheme.spelling) || takeEnding(word, piece, pieces[index + 1]));
+      (TRAILING_SOUND.test(piece.morpheme.spelling) ||
+        attachEnding(word, piece, pieces[index + 1]));
     if (continues) word.end = piece.end;
     else if (piece.morpheme.tag !== GAP)
       words.push({ head: piece, endings: [], end: piece.end, forms: [] });
