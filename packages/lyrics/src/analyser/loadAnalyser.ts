@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { withHangul } from '../corrections/forLearners';
 import { loadDictionary } from '../dictionary';
+import { preloadKanjiReadings } from '../furigana';
 import { createLexicon, readShippedEntries, withOwnEntries, type LexiconEntry } from '../lexicon';
 import { analyseLine, type Resources } from './analyseLine';
 import { listInflections } from './lattice/inflections';
@@ -14,7 +15,9 @@ import { readingsOf } from './readingsOf';
 import { readLiterary } from './tokens/readLiterary';
 import type { Analyser } from './types';
 
+/** Runs on the main thread while IPADIC is inflated on the thread pool. */
 async function loadWords() {
+  preloadKanjiReadings();
   const [dictionary, entries] = await Promise.all([loadDictionary(), readShippedEntries()]);
   const lexicon = createLexicon(entries, dictionary);
   return { dictionary, lexicon, listed: shippedWords(entries, lexicon) };

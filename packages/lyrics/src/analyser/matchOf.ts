@@ -1,51 +1,57 @@
-import { lookUp, type Lexicon, type Match, type PartOfSpeech } from '../lexicon';
-import { describe, POTENTIAL_VERB, type Morpheme } from './morpheme';
+import { memoize } from 'es-toolkit';
+import { lookUp, type Match, type PartOfSpeech } from '../lexicon';
+import { memoizePerMorpheme } from './memoizePerMorpheme';
+import { POTENTIAL_VERB, type Morpheme } from './morpheme';
 
 const NOUNS: PartOfSpeech[] = ['noun', 'suru-noun', 'na-adjective', 'pronoun'];
 
-/** A morpheme's description in the lexicon's terms. The first row that matches counts. */
+/** IPADIC's tags in the lexicon's terms. The first row that matches counts. */
 const PARTS_OF_SPEECH: [RegExp, PartOfSpeech[]][] = [
-  [/^[のんン] 名詞,非自立/, ['particle']],
-  [/^もん 名詞,非自立/, ['final-particle']],
-  [/ 助動詞.* [な無]い$/, ['i-adjective']],
-  [/ 助詞,接続助詞/, ['conjunctive-particle', 'particle']],
-  [/ 助詞,終助詞/, ['final-particle', 'particle']],
-  [/ 助詞/, ['particle', 'final-particle', 'conjunctive-particle']],
-  [/助動詞|^みたい 名詞/, ['auxiliary', 'final-particle']],
-  [/ 動詞.* [五四]段/, ['godan']],
-  [/ 動詞.* 一段/, ['ichidan']],
-  [/ 動詞/, ['irregular-verb']],
-  [/ 形容詞/, ['i-adjective']],
-  [/ 副詞/, ['adverb']],
-  [/ 連体詞/, ['adnominal']],
-  [/ 接続詞/, ['conjunction', 'adverb']],
-  [/ 接頭詞/, ['prefix']],
-  [/ 名詞,接尾,助数詞/, ['counter', 'suffix', 'noun']],
-  [/ 名詞,接尾/, ['suffix', ...NOUNS]],
-  [/ 名詞,代名詞/, ['pronoun', 'noun']],
-  [/ 名詞,数/, ['numeral', 'noun']],
-  [/ 名詞,固有名詞/, ['name']],
-  [/ 名詞,サ変/, ['suru-noun', ...NOUNS]],
-  [/ 名詞.*形容動詞/, ['na-adjective', ...NOUNS]],
-  [/ 名詞/, NOUNS],
+  [/^助詞,接続助詞/, ['conjunctive-particle', 'particle']],
+  [/^助詞,終助詞/, ['final-particle', 'particle']],
+  [/^助詞/, ['particle', 'final-particle', 'conjunctive-particle']],
+  [/助動詞/, ['auxiliary', 'final-particle']],
+  [/^動詞/, ['irregular-verb']],
+  [/^形容詞/, ['i-adjective']],
+  [/^副詞/, ['adverb']],
+  [/^連体詞/, ['adnominal']],
+  [/^接続詞/, ['conjunction', 'adverb']],
+  [/^接頭詞/, ['prefix']],
+  [/^名詞,接尾,助数詞/, ['counter', 'suffix', 'noun']],
+  [/^名詞,接尾/, ['suffix', ...NOUNS]],
+  [/^名詞,代名詞/, ['pronoun', 'noun']],
+  [/^名詞,数/, ['numeral', 'noun']],
+  [/^名詞,固有名詞/, ['name']],
+  [/^名詞,サ変/, ['suru-noun', ...NOUNS]],
+  [/^名詞.*形容動詞/, ['na-adjective', ...NOUNS]],
+  [/^名詞/, NOUNS],
 ];
 
-/** Remembers an answer for each morpheme and lexicon, because the same morphemes recur. */
-export function perMorpheme<Answer, Rest extends unknown[]>(
-  answer: (lexicon: Lexicon, morpheme: Morpheme, ...rest: Rest) => Answer,
-): typeof answer {
-  const byLexicon = new WeakMap<Lexicon, WeakMap<Morpheme, { value: Answer }>>();
-  return (lexicon, morpheme, ...rest) => {
-    let answers = byLexicon.get(lexicon);
-    if (!answers) byLexicon.set(lexicon, (answers = new WeakMap()));
-    let known = answers.get(morpheme);
-    if (!known) answers.set(morpheme, (known = { value: answer(lexicon, morpheme, ...rest) }));
-    return known.value;
-  };
+const convertTag = memoize(
+  (tag: string): PartOfSpeech[] =>
+    PARTS_OF_SPEECH.find(([pattern]) => pattern.test(tag))?.[1] ?? ['interjection'],
+);
+
+/** Words that IPADIC tags as dependent nouns and the lexicon lists as grammar. */
+const GRAMMATICAL_NOUNS = new Map<string, PartOfSpeech[]>([
+  ['の', ['particle']],
+  ['ん', ['particle']],
+  ['ン', ['particle']],
+  ['もん', ['final-particle']],
+]);
+
+function getPartsOfSpeech({ spelling, base, tag, conjugation }: Morpheme): PartOfSpeech[] {
+  if (tag.startsWith('動詞')) {
+    if (conjugation.startsWith('一段')) return ['ichidan'];
+    if (/^[五四]段/.test(conjugation)) return ['godan'];
+  }
+  if (spelling === 'みたい' && tag.startsWith('名詞')) return ['auxiliary'];
+  if (tag === '助動詞' && (base === 'ない' || base === '無い')) return ['i-adjective'];
+  return (tag.startsWith('名詞,非自立') && GRAMMATICAL_NOUNS.get(spelling)) || convertTag(tag);
 }
 
 /** The lexicon's answer for a morpheme. */
-export const matchOf = perMorpheme((lexicon, morpheme): Match | undefined => {
+export const matchOf = memoizePerMorpheme((lexicon, morpheme): Match | undefined => {
   const { spelling, base, baseReading, tag, conjugation } = morpheme;
   const isDerived =
     conjugation === POTENTIAL_VERB || (tag === '動詞,非自立' && /^[切き]れる$/.test(base));
@@ -54,9 +60,6 @@ export const matchOf = perMorpheme((lexicon, morpheme): Match | undefined => {
     morpheme.entry ??
     (tag === '助動詞' && lexicon.spelled(spelling).find(({ pos }) => pos === 'auxiliary'));
   if (entry) return { entry, others: [], forms: [] };
-  const description = describe(morpheme);
-  const pos = PARTS_OF_SPEECH.find(([pattern]) => pattern.test(description))?.[1] ?? [
-    'interjection',
-  ];
+  const pos = getPartsOfSpeech(morpheme);
   return lookUp(lexicon, { spelling: base, reading: baseReading, pos, isDerived });
 });

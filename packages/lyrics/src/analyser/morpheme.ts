@@ -15,6 +15,8 @@ export interface Morpheme {
   form: string;
   /** Set once it is certain which entry this is. */
   entry?: LexiconEntry;
+  /** Managed by `memoizePerMorpheme`. */
+  cache?: { owner: Morpheme; lexiconId: symbol; results: unknown[] };
 }
 
 /** A morpheme with its price, and the classes by which IPADIC prices its neighbours. */
@@ -67,6 +69,7 @@ export const uninflected = (
   conjugation: '',
   form: '',
   entry,
+  cache: undefined,
 });
 
 export const candidateOf = (morpheme: Morpheme, kind: number, cost: number): Candidate => ({
@@ -84,13 +87,24 @@ export const is = (piece: Piece | undefined, tag: RegExp) =>
 export const describe = ({ spelling, tag, conjugation, form, base }: Morpheme) =>
   `${spelling} ${tag} ${conjugation} ${form} ${base}`;
 
+/** Sets every field, so that all pieces share one hidden class. */
+export const createPiece = (
+  morpheme: Morpheme,
+  start: number,
+  end: number,
+  rivals: Candidate[] = [],
+  readBy?: Piece['readBy'],
+): Piece => ({ morpheme, start, end, rivals, readBy, sung: undefined });
+
+export const replaceMorpheme = (
+  { start, end, rivals }: Piece,
+  morpheme: Morpheme,
+  readBy?: Piece['readBy'],
+) => createPiece(morpheme, start, end, rivals, readBy);
+
 /** One piece in the place of several. */
-export const spanning = (pieces: Piece[], morpheme: Morpheme): Piece => ({
-  morpheme,
-  start: pieces[0]?.start ?? 0,
-  end: pieces.at(-1)?.end ?? 0,
-  rivals: [],
-});
+export const spanning = (pieces: Piece[], morpheme: Morpheme): Piece =>
+  createPiece(morpheme, pieces[0]?.start ?? 0, pieces.at(-1)?.end ?? 0);
 
 export const spellingOf = (pieces: Piece[]) =>
   pieces.reduce((text, piece) => text + piece.morpheme.spelling, '');

@@ -1,7 +1,6 @@
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { memoize } from 'es-toolkit';
-import { toHiragana } from '../japanese';
+import { hasHiragana, toHiragana } from '../japanese';
 import { buildIndex } from './buildIndex';
 import { cachedText } from './cachedText';
 
@@ -17,6 +16,8 @@ export interface Dictionary {
   /** Common readings first. */
   spelled(spelling: string): DictionaryWord[];
   hasPrefix(prefix: string): boolean;
+  /** Whether any spelling continues from `stem` in hiragana. */
+  hasOkurigana(stem: string): boolean;
 }
 
 /** Raise it when the index's layout changes. */
@@ -29,40 +30,67 @@ function cachePath(): string {
   return join(manifest, `../../.cache/hansojeol/dictionary-${version}-${INDEX_FORMAT}.txt`);
 }
 
+/** Two UTF-16 units as one number, which settles most comparisons without reading the index. */
+const packLeadingUnits = (text: string, offset: number) =>
+  text.charCodeAt(offset) * 0x10000 + (offset + 1 < text.length ? text.charCodeAt(offset + 1) : 0);
+
+function sortsBefore(index: string, offset: number, key: string): boolean {
+  for (let position = 0; position < key.length; position++) {
+    const difference = index.charCodeAt(offset + position) - key.charCodeAt(position);
+    if (difference) return difference < 0;
+  }
+  return false;
+}
+
+function findRowOffsets(index: string): Uint32Array {
+  const offsets: number[] = [];
+  for (let offset = 1; offset > 0; offset = index.indexOf('\n', offset) + 1) offsets.push(offset);
+  return Uint32Array.from(offsets);
+}
+
 /** The index is searched as one string: a Map of it would take half a second to fill. */
 export async function loadDictionary(): Promise<Dictionary> {
   const index = await cachedText(cachePath(), buildIndex);
+  const rowOffsets = findRowOffsets(index);
+  const leadingUnits = rowOffsets.map(offset => packLeadingUnits(index, offset));
 
-  function search(key: string, from: number, to: number): number {
-    let [low, high] = [from, to];
+  /** The offset of the first row that does not sort before `key`. */
+  function findLowerBound(key: string): number {
+    const keyUnits = packLeadingUnits(key, 0);
+    let low = 0;
+    let high = rowOffsets.length - 1;
     while (low < high) {
-      const row = index.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
-      if (index.slice(row, row + key.length) < key) low = index.indexOf('\n', row) + 1;
-      else high = row;
+      const middle = (low + high) >> 1;
+      const rowUnits = leadingUnits[middle] ?? 0;
+      const isBefore =
+        rowUnits === keyUnits
+          ? sortsBefore(index, rowOffsets[middle] ?? 0, key)
+          : rowUnits < keyUnits;
+      if (isBefore) low = middle + 1;
+      else high = middle;
     }
-    return low;
-  }
-
-  const rowsStarting = memoize((letter: string) => ({
-    from: search(letter, 1, index.length),
-    to: search(`${letter}\uffff`, 1, index.length),
-  }));
-
-  function firstRowFrom(key: string): number {
-    const { from, to } = rowsStarting(key.charAt(0));
-    return search(key, from, to);
+    return rowOffsets[low] ?? 0;
   }
 
   return {
-    hasPrefix: prefix => index.startsWith(prefix, firstRowFrom(prefix)),
+    hasPrefix: prefix => index.startsWith(prefix, findLowerBound(prefix)),
+    hasOkurigana(stem) {
+      const offset = findLowerBound(`${stem}ぁ`);
+      return index.startsWith(stem, offset) && hasHiragana(index.charAt(offset + stem.length));
+    },
     spelled(spelling) {
       const key = `${spelling}\t`;
       const words: DictionaryWord[] = [];
-      for (let row = firstRowFrom(key); index.startsWith(key, row);) {
-        const end = index.indexOf('\n', row);
-        const [rank, reading = '', id = ''] = index.slice(row + key.length, end).split('\t');
-        words.push({ reading: toHiragana(reading), isCommon: rank === '0', id });
-        row = end + 1;
+      for (let offset = findLowerBound(key); index.startsWith(key, offset);) {
+        const rankOffset = offset + key.length;
+        const readingEnd = index.indexOf('\t', rankOffset + 2);
+        const rowEnd = index.indexOf('\n', readingEnd);
+        words.push({
+          reading: toHiragana(index.slice(rankOffset + 2, readingEnd)),
+          isCommon: index[rankOffset] === '0',
+          id: index.slice(readingEnd + 1, rowEnd),
+        });
+        offset = rowEnd + 1;
       }
       return words;
     },

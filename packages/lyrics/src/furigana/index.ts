@@ -1,3 +1,3 @@
 export { cutsOf } from './cutsOf';
 export { furiganaOf } from './furiganaOf';
-export { readingsOfKanji, splitByKanji } from './splitByKanji';
+export { preloadKanjiReadings, readingsOfKanji, splitByKanji } from './splitByKanji';

@@ -1,4 +1,4 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, once } from 'es-toolkit';
 import { halfVoiced, hasKatakana, inKanji, readNumeral, valueOf, voiced } from '../japanese';
 import type { Lexicon } from './createLexicon';
 import type { LexiconEntry } from './entry';
@@ -148,17 +148,17 @@ const VAGUE_IN_KOREAN: Record<string, string> = {
   零: '0',
 };
 
-const inMyriads = new Intl.NumberFormat('ko', {
-  notation: 'compact',
-  maximumSignificantDigits: 15,
-});
+/** Created on first use, because loading the locale slows every start. */
+const getMyriadFormat = once(
+  () => new Intl.NumberFormat('ko', { notation: 'compact', maximumSignificantDigits: 15 }),
+);
 
-function inKorean(numeral: string): string {
+function formatInKorean(numeral: string): string {
   const value = valueOf(numeral);
   if (/^[一二三四五六七八九]{2}$/.test(numeral)) return [...numeral].map(valueOf).join('~');
   if (Number.isNaN(value))
     return `${[...numeral].map(part => VAGUE_IN_KOREAN[part] ?? valueOf(part)).join('')} `;
-  return value && value % 1e4 === 0 ? `${inMyriads.format(value)} ` : String(value);
+  return value && value % 1e4 === 0 ? `${getMyriadFormat().format(value)} ` : String(value);
 }
 
 /**
@@ -192,6 +192,6 @@ export function countedEntry(
     variants: [],
     pos: 'numeral',
     jlpt: spelling ? (unit?.jlpt ?? 'none') : 'N5',
-    meaningKo: (spelling ? pattern : '숫자 ~').replaceAll('~', inKorean(numeral)).trim(),
+    meaningKo: (spelling ? pattern : '숫자 ~').replaceAll('~', formatInKorean(numeral)).trim(),
   };
 }

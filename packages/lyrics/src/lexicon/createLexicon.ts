@@ -3,6 +3,8 @@ import { hasKanji, kanjiIn, toHiragana, withModernKanji } from '../japanese';
 import { isAffix, isGrammar, spellingsOf, type LexiconEntry } from './entry';
 
 export interface Lexicon {
+  /** Lets a cache tell lexicons apart without keeping them alive. */
+  id: symbol;
   /** The entries that have this spelling as their lemma or as a variant. */
   spelled(spelling: string): LexiconEntry[];
   read(reading: string): LexiconEntry[];
@@ -22,22 +24,21 @@ const EMPTY: Slot = { spelled: [], read: [] };
 
 function indexByPrefix(entries: LexiconEntry[]): Map<string, Slot> {
   const index = new Map<string, Slot>();
-  function add(key: string, list: keyof Slot, entry: LexiconEntry) {
-    const { spelled, read } = index.get(key) ?? EMPTY;
-    const slot = { spelled, read };
-    if (!slot[list].includes(entry)) slot[list] = slot[list].concat(entry);
-    index.set(key, slot);
-    for (
-      let prefix = key.slice(0, -1);
-      prefix && !index.has(prefix);
-      prefix = prefix.slice(0, -1)
-    ) {
+  function addEntry(key: string, list: keyof Slot, entry: LexiconEntry) {
+    const existing = index.get(key);
+    const slot =
+      existing && existing !== EMPTY ? existing : { spelled: EMPTY.spelled, read: EMPTY.read };
+    const listed = slot[list];
+    if (!listed.includes(entry)) slot[list] = listed.length ? [...listed, entry] : [entry];
+    if (slot !== existing) index.set(key, slot);
+    if (existing) return;
+    for (let prefix = key.slice(0, -1); prefix && !index.has(prefix); prefix = prefix.slice(0, -1))
       index.set(prefix, EMPTY);
-    }
   }
   for (const entry of entries) {
-    add(entry.reading, 'read', entry);
-    for (const spelling of spellingsOf(entry)) add(withModernKanji(spelling), 'spelled', entry);
+    addEntry(entry.reading, 'read', entry);
+    for (const spelling of spellingsOf(entry))
+      addEntry(withModernKanji(spelling), 'spelled', entry);
   }
   return index;
 }
@@ -49,6 +50,7 @@ export function createLexicon(entries: LexiconEntry[], dictionary: Dictionary): 
     dictionary.spelled(spelling).flatMap(word => (word.reading === reading ? word.id : []));
 
   return {
+    id: Symbol(),
     spelled: spelling => (index.get(spelling) ?? EMPTY).spelled,
     hasPrefix: prefix => index.has(prefix),
     read,
@@ -99,6 +101,7 @@ export function withOwnEntries(
     return [...others, ...known.map(revised)];
   };
   const lexicon: Lexicon = {
+    id: Symbol(),
     spelled: spelling => merged(each => each.spelled(spelling)),
     read: reading => merged(each => each.read(reading)),
     hasPrefix: prefix => shipped.hasPrefix(prefix) || own.hasPrefix(prefix),

@@ -3,8 +3,16 @@ import { compact, minBy, sumBy } from 'es-toolkit';
 import { cutsOf } from '../../furigana';
 import { hasKanji, hasKatakana, vowelOf, withVowel } from '../../japanese';
 import { difficultyOf, type Lexicon } from '../../lexicon';
-import { matchOf, perMorpheme } from '../matchOf';
-import { NOUN, uninflected, type Context, type Morpheme, type Piece } from '../morpheme';
+import { matchOf } from '../matchOf';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
+import {
+  createPiece,
+  NOUN,
+  uninflected,
+  type Context,
+  type Morpheme,
+  type Piece,
+} from '../morpheme';
 import type { Step } from '../step';
 
 /** Second verbs that keep their own sense after any first verb. */
@@ -115,7 +123,7 @@ const sumDifficulty = (parts: Morpheme[], lexicon: Lexicon) =>
 
 const LONGEST_COMPOUND = 12;
 
-const findParts = perMorpheme((lexicon, whole, context: Context): Morpheme[] | undefined => {
+const findParts = memoizePerMorpheme((lexicon, whole, context: Context): Morpheme[] | undefined => {
   const { spelling, reading, tag } = whole;
   if (spelling.length > LONGEST_COMPOUND || /人名/.test(tag) || matchOf(lexicon, whole))
     return undefined;
@@ -150,7 +158,7 @@ export const splitCompounds: Step = (pieces, context) => {
     if (!parts) split.push(piece);
     for (const morpheme of parts || []) {
       const start = split.at(-1)?.end ?? 0;
-      split.push({ morpheme, start, end: start + morpheme.spelling.length, rivals: [] });
+      split.push(createPiece(morpheme, start, start + morpheme.spelling.length));
     }
   }
   return split;

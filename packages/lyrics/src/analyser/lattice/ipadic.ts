@@ -1,10 +1,13 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { gunzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import { SONG_LIMITS } from '@hansojeol/study';
 import { TokenizerBuilder } from '@patdx/kuromoji';
+import { memoize } from 'es-toolkit';
 import { hasKanji, toHiragana } from '../../japanese';
-import { GAP, type Candidate, type Morpheme } from '../morpheme';
+import type { Candidate, Morpheme } from '../morpheme';
 import type { Source } from './vocabulary';
 
 /** The only module that knows kuromoji's dictionary objects, which is why its version is pinned. */
@@ -38,15 +41,37 @@ export const CLASS = {
   adnominal: 1315,
 };
 
-/** Unzips straight into one buffer; kuromoji's own loader holds three copies of each file. */
-async function loadArrayBuffer(name: string): Promise<ArrayBufferLike> {
-  // Unknown words are handled by our own rules.
-  if (name.startsWith('unk')) return new ArrayBuffer(0);
+/** Inflates on the thread pool into one buffer; kuromoji's own loader holds three copies. */
+async function readDictionaryFile(name: string): Promise<ArrayBufferLike> {
   const main = createRequire(import.meta.url).resolve('@patdx/kuromoji');
-  const zipped = await readFile(join(main, '../../dict', name));
-  const size = zipped.readUInt32LE(zipped.length - 4);
-  // A larger chunk would leave uninitialised bytes at the end, which kuromoji reads as records.
-  return gunzipSync(zipped, { chunkSize: size }).buffer;
+  const zipped = readFileSync(join(main, '../../dict', name));
+  // A larger chunk would leave uninitialised bytes at the end, which would be read as records.
+  const chunkSize = zipped.readUInt32LE(zipped.length - 4);
+  return (await promisify(gunzip)(zipped, { chunkSize })).buffer;
+}
+
+const TARGET_MAP_FILE = 'tid_map.dat.gz';
+
+/** Unknown words are handled by our own rules, and the target map by `indexTargetMap`. */
+const loadArrayBuffer = async (name: string) =>
+  name.startsWith('unk') || name === TARGET_MAP_FILE
+    ? new ArrayBuffer(0)
+    : readDictionaryFile(name);
+
+/**
+ * Maps a spelling's id to its records' offsets. The file holds a count, then rows of id, length
+ * and offsets. It is indexed in place, because kuromoji would allocate 325,000 arrays for it.
+ */
+function indexTargetMap(rows: Int32Array): (spellingId: number) => Int32Array {
+  const rowStarts = new Int32Array(rows.length / 2);
+  for (let remaining = rows[0] ?? 0, index = 1; remaining > 0; remaining--) {
+    rowStarts[rows[index] ?? 0] = index + 2;
+    index += 2 + (rows[index + 1] ?? 0);
+  }
+  return spellingId => {
+    const start = rowStarts[spellingId] ?? 0;
+    return rows.subarray(start, start + (rows[start - 1] ?? 0));
+  };
 }
 
 function baseReadingOf(spelling: string, reading: string, base: string, conjugation: string) {
@@ -58,38 +83,86 @@ function baseReadingOf(spelling: string, reading: string, base: string, conjugat
   return conjugation.startsWith('カ変') ? regular.replace(/.る$/, 'くる') : regular;
 }
 
-const FEATURES =
-  /^([^,]*),([^,]*(?:,[^,*]+){0,2})(?:,[^,]*){1,3}?,\*?([^,]*),\*?([^,]*),([^,]*),([^,]*),[^,]*$/;
+/** Memoised, so that all morphemes of a category share its strings. */
+const parseCategory = memoize((fields: string) => {
+  const values = fields.split(',').map(value => (value === '*' ? '' : value));
+  const [conjugation = '', form = ''] = values.slice(4);
+  return { tag: values.slice(0, 3).filter(Boolean).join(), conjugation, form };
+});
 
-function parse(features: string): Morpheme {
-  const [, spelling = '', tag = GAP, conjugation = '', form = '', base = '', katakana = ''] =
-    FEATURES.exec(features) ?? [];
-  const reading = toHiragana(hasKanji(spelling) ? katakana : spelling);
-  const baseReading = baseReadingOf(spelling, reading, base, conjugation);
-  return { spelling, reading, base, baseReading, tag, conjugation, form, entry: undefined };
+/** A record's features after its spelling: six category fields, base, reading, pronunciation. */
+function parseFeatures(spelling: string, features: string): Morpheme {
+  const readingEnd = features.lastIndexOf(',');
+  const baseEnd = features.lastIndexOf(',', readingEnd - 1);
+  const categoryEnd = features.lastIndexOf(',', baseEnd - 1);
+  const { tag, conjugation, form } = parseCategory(features.slice(0, categoryEnd));
+  const base = features.slice(categoryEnd + 1, baseEnd);
+  const reading = toHiragana(
+    hasKanji(spelling) ? features.slice(baseEnd + 1, readingEnd) : spelling,
+  );
+  const baseReading =
+    base === spelling && !form ? reading : baseReadingOf(spelling, reading, base, conjugation);
+  return {
+    spelling,
+    reading,
+    base,
+    baseReading,
+    tag,
+    conjugation,
+    form,
+    entry: undefined,
+    cache: undefined,
+  };
 }
 
-export async function loadIpadic(): Promise<Ipadic> {
-  const tokenizer = await new TokenizerBuilder({ loader: { loadArrayBuffer } }).build();
-  const { trie, token_info_dictionary: words } = tokenizer.viterbi_builder;
-  const costs = tokenizer.viterbi_searcher.connection_costs;
+const NOT_FOUND = -1;
 
-  const features = Buffer.from(words.pos_buffer.buffer.buffer);
-  const featuresAt = (at: number) => features.toString('utf8', at, features.indexOf(0, at));
-  const candidateAt = (offset: number): Candidate => ({
-    morpheme: parse(featuresAt(words.dictionary.getInt(offset + 6))),
-    left: words.dictionary.getShort(offset),
-    right: words.dictionary.getShort(offset + 2),
-    cost: words.dictionary.getShort(offset + 4),
-  });
+export async function loadIpadic(): Promise<Ipadic> {
+  const [tokenizer, targetMap] = await Promise.all([
+    new TokenizerBuilder({ loader: { loadArrayBuffer } }).build(),
+    readDictionaryFile(TARGET_MAP_FILE),
+  ]);
+  const { trie, token_info_dictionary: records } = tokenizer.viterbi_builder;
+  const costs = tokenizer.viterbi_searcher.connection_costs;
+  const getRecordOffsets = indexTargetMap(new Int32Array(targetMap));
+  const features = Buffer.from(records.pos_buffer.buffer.buffer);
+  const trieBases: Int32Array = trie.bc.getBaseBuffer();
+  const utf8 = Buffer.alloc(3 * SONG_LIMITS.lineLength);
+
+  function findNode(prefix: string): number {
+    const byteLength = utf8.write(prefix);
+    let node = 0;
+    for (let index = 0; index < byteLength && node !== NOT_FOUND; index++)
+      node = trie.traverse(node, utf8[index] ?? 0);
+    return node;
+  }
+
+  function readCandidate(spelling: string, offset: number): Candidate {
+    const start = records.dictionary.getInt(offset + 6) + Buffer.byteLength(spelling) + 1;
+    return {
+      morpheme: parseFeatures(
+        spelling,
+        features.toString('utf8', start, features.indexOf(0, start)),
+      ),
+      left: records.dictionary.getShort(offset),
+      right: records.dictionary.getShort(offset + 2),
+      cost: records.dictionary.getShort(offset + 4),
+      surcharge: undefined,
+    };
+  }
 
   return {
-    hasPrefix: prefix =>
-      Buffer.from(prefix).reduce(
-        (node, byte) => (node < 0 ? node : trie.traverse(node, byte)),
-        0,
-      ) >= 0,
-    spelled: spelling => (words.target_map[trie.lookup(spelling)] ?? []).map(candidateAt),
+    hasPrefix: prefix => findNode(prefix) !== NOT_FOUND,
+    spelled(spelling) {
+      // As `trie.lookup`, without its buffer allocation: NUL ends a key, and the leaf holds its id.
+      const node = findNode(spelling);
+      const leaf = node === NOT_FOUND ? node : trie.traverse(node, 0);
+      const candidates: Candidate[] = [];
+      if (leaf === NOT_FOUND) return candidates;
+      for (const offset of getRecordOffsets(-(trieBases[leaf] ?? 0) - 1))
+        candidates.push(readCandidate(spelling, offset));
+      return candidates;
+    },
     connection: (right, left) => costs.get(right, left),
   };
 }

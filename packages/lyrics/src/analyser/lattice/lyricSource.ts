@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import { hasKanji, hasKatakana } from '../../japanese';
 import { difficultyOf, type Lexicon } from '../../lexicon';
 import { matchOf } from '../matchOf';
@@ -46,8 +47,12 @@ function rarityCost(morpheme: Morpheme, lexicon: Lexicon): number {
   );
 }
 
-/** Most morphemes match no row, which one pattern tells quickly. */
-const HAS_COST_IN_SONGS = new RegExp(COSTS_IN_SONGS.map(([{ source }]) => source).join('|'));
+/** Most morphemes match no row. One pattern, factored by first character, tells that quickly. */
+const HAS_COST_IN_SONGS = new RegExp(
+  Object.entries(groupBy(COSTS_IN_SONGS, ([{ source }]) => source.charAt(0)))
+    .map(([first, rows]) => `${first}(?:${rows.map(([{ source }]) => source.slice(1)).join('|')})`)
+    .join('|'),
+);
 
 function adjustCost(candidate: Candidate, adjustment: number): Candidate {
   const { morpheme, left, right, surcharge } = candidate;

@@ -12,6 +12,8 @@ export interface Respelling {
   only?: RegExp;
 }
 
+type Replacer = (match: string, offset: number, line: string) => string;
+
 const STRETCH = /(?<=[ぁ-ゖ])[ー〜ぁぃぅぇぉ]+/g;
 
 const DECORATION = new RegExp(
@@ -27,19 +29,18 @@ const DECORATION = new RegExp(
 
 const omitted = (text: string) => OMITTED.repeat(text.length);
 
-const lengthened = (spellings: Record<Vowel, string>) => (text: string) =>
-  text.replace(STRETCH, (marks, at: number) => {
-    const vowel = vowelOf(text.charAt(at - 1));
+const lengthenVowel =
+  (spellings: Record<Vowel, string>): Replacer =>
+  (marks, offset, line) => {
+    const vowel = vowelOf(line.charAt(offset - 1));
     return vowel ? spellings[vowel] + omitted(marks.slice(1)) : marks;
-  });
+  };
 
-const unslurred = (vowel: Vowel) => (text: string) =>
-  text.replace(
-    /(?<=\p{L})([けげせぜてでねべめれ])[えぇー]/gu,
-    (_, kana: string) => `${withVowel(kana, vowel)}い`,
-  );
+const restoreDiphthong = (vowel: Vowel) => (slurred: string) =>
+  `${withVowel(slurred.charAt(0), vowel)}い`;
 
-const SLURRED_UI = /([りみち])[いぃー](?=[なよぜわ]?(?![ぁ-ゖ])|んだ|けど|から)/g;
+const SLURRED_AI_OI = /(?<=[ぁ-ヴ一-鿿])[けげせぜてでねべめれ][えぇー]/g;
+const SLURRED_UI = /[りみち][いぃー](?=[なよぜわ]?(?![ぁ-ゖ])|んだ|けど|から)/g;
 
 const OLD_KANA: Record<string, string> = {
   ゐ: 'い',
@@ -59,40 +60,30 @@ const ADJECTIVE = /^(形容詞|助動詞)/;
 /** Sounds that only loanwords have. */
 export const FOREIGN_SOUND = /[ヴァィゥェォ]|[テデフ][ャュョ]/;
 
-const HABITS: (Omit<Respelling, 'text'> & { respell(text: string): string })[] = [
-  // ナミダ, 愛シテル
-  {
-    cost: 1500,
-    respell: text =>
-      text.replace(/[ァ-ヴー]+/g, run =>
-        FOREIGN_SOUND.test(run.slice(0, -1)) && run.length < 12 && !run.includes('ヲ')
-          ? run
-          : toHiragana(run),
-      ),
-  },
-  { cost: 1500, respell: text => text.replace(DECORATION, omitted) },
-  // ありがとー, おーきな, ラ〜メン
-  { cost: 1000, respell: lengthened({ a: 'あ', i: 'い', u: 'う', e: 'い', o: 'う' }) },
-  { cost: 1500, respell: lengthened({ a: 'あ', i: 'い', u: 'う', e: 'え', o: 'お' }) },
-  { cost: 500, respell: text => text.replaceAll('〜', 'ー') },
-  // やべえ, すげー
-  { cost: 2000, respell: unslurred('a'), only: ADJECTIVE },
-  { cost: 2000, respell: unslurred('o'), only: ADJECTIVE },
-  // だりぃ, ねみい
-  {
-    cost: 2000,
-    respell: text => text.replace(SLURRED_UI, (_, kana: string) => `${withVowel(kana, 'u')}い`),
-    only: ADJECTIVE,
-  },
-  // ゐる, しづか
-  { cost: 2500, respell: text => text.replace(ANY_OLD_KANA, old => OLD_KANA[old] ?? old) },
+function foldKatakana(run: string): string {
+  const isForeign = FOREIGN_SOUND.test(run.slice(0, -1)) && run.length < 12 && !run.includes('ヲ');
+  return isForeign ? run : toHiragana(run);
+}
+
+const HABITS: [pattern: RegExp, replacer: Replacer, cost: number, only?: RegExp][] = [
+  [/[ァ-ヴー]+/g, foldKatakana, 1500], // ナミダ, 愛シテル
+  [DECORATION, omitted, 1500],
+  [STRETCH, lengthenVowel({ a: 'あ', i: 'い', u: 'う', e: 'い', o: 'う' }), 1000], // ありがとー
+  [STRETCH, lengthenVowel({ a: 'あ', i: 'い', u: 'う', e: 'え', o: 'お' }), 1500], // おーきな
+  [/〜/g, () => 'ー', 500], // ラ〜メン
+  [SLURRED_AI_OI, restoreDiphthong('a'), 2000, ADJECTIVE], // やべえ
+  [SLURRED_AI_OI, restoreDiphthong('o'), 2000, ADJECTIVE], // すげー
+  [SLURRED_UI, restoreDiphthong('u'), 2000, ADJECTIVE], // だりぃ
+  [ANY_OLD_KANA, old => OLD_KANA[old] ?? old, 2500], // ゐる, しづか
 ];
 
 /** The line itself, then each different respelling of it. */
-export function respellingsOf(line: string): Respelling[] {
+export function listRespellings(line: string): Respelling[] {
   const respellings: Respelling[] = [{ text: line, cost: 0, only: undefined }];
-  for (const { respell, cost, only } of HABITS) {
-    const text = respell(line);
+  for (const [pattern, replacer, cost, only] of HABITS) {
+    // `replace` with a callback is slow even where nothing matches.
+    if (line.search(pattern) < 0) continue;
+    const text = line.replace(pattern, replacer);
     if (respellings.every(other => other.text !== text)) respellings.push({ text, cost, only });
   }
   return respellings;

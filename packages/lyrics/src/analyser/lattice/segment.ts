@@ -1,7 +1,14 @@
 import { minBy } from 'es-toolkit';
-import { candidateOf, GAP, uninflected, type Candidate, type Piece } from '../morpheme';
+import {
+  candidateOf,
+  createPiece,
+  GAP,
+  uninflected,
+  type Candidate,
+  type Piece,
+} from '../morpheme';
 import { CLASS, type Ipadic } from './ipadic';
-import { OMITTED, respellingsOf, type Respelling } from './respellings';
+import { OMITTED, listRespellings, type Respelling } from './respellings';
 import { PAUSE, unlistedAt } from './unlisted';
 import type { Prefix, Vocabulary } from './vocabulary';
 
@@ -33,7 +40,7 @@ function piecesOf(last: Path | undefined): Piece[] {
   const pieces: Piece[] = [];
   for (let path = last; path?.previous; path = path.previous) {
     const { morpheme, rivals, end, previous } = path;
-    pieces.push({ morpheme, start: previous.end, end, rivals });
+    pieces.push(createPiece(morpheme, previous.end, end, rivals));
   }
   return pieces.reverse();
 }
@@ -115,7 +122,7 @@ function addWords(
 
 /** Cuts a line into its likeliest morphemes and gaps, by Viterbi search with IPADIC's costs. */
 export function segment(line: string, vocabularies: Vocabulary[], { connection }: Ipadic): Piece[] {
-  const respellings = respellingsOf(line);
+  const respellings = listRespellings(line);
   const lattice: Lattice = { line, endingAt: [[LINE_START]], leastAt: [0], connection };
   const { endingAt, leastAt } = lattice;
   while (endingAt.length < line.length + 2) endingAt.push([]);

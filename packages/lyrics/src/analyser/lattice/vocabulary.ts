@@ -26,19 +26,22 @@ export interface Vocabulary {
 /** Keeps a long-lived process from slowly loading the whole of every dictionary. */
 const MOST_PREFIXES = 300_000;
 
-function prefixOf(text: string, candidates: Candidate[]): Prefix {
-  if (candidates.length > 1) candidates.sort((a, b) => a.cost - b.cost);
-  const contenders = candidates.filter(({ left, right }, index) =>
-    candidates.every(
-      (other, at) => at >= index || other.left !== left || other.right !== right || other.surcharge,
-    ),
-  );
+function createPrefix(text: string, candidates: Candidate[]): Prefix {
+  if (candidates.length < 2) return { text, candidates, contenders: candidates, longer: undefined };
+  const contenders: Candidate[] = [];
+  for (const candidate of candidates.sort((a, b) => a.cost - b.cost)) {
+    const isDominated = contenders.some(
+      ({ left, right, surcharge }) =>
+        left === candidate.left && right === candidate.right && !surcharge,
+    );
+    if (!isDominated) contenders.push(candidate);
+  }
   return { text, candidates, contenders, longer: undefined };
 }
 
 /** A trie that grows as text is read, so that each spelling is looked up and priced once. */
 export function createVocabulary(source: Source): Vocabulary {
-  const root = prefixOf('', []);
+  const root = createPrefix('', []);
   let size = 0;
   return {
     start() {
@@ -49,7 +52,7 @@ export function createVocabulary(source: Source): Vocabulary {
       let next = prefix.longer?.get(unit);
       if (next === undefined) {
         const text = prefix.text + String.fromCharCode(unit);
-        next = source.hasPrefix(text) ? prefixOf(text, source.spelled(text)) : null;
+        next = source.hasPrefix(text) ? createPrefix(text, source.spelled(text)) : null;
         (prefix.longer ??= new Map()).set(unit, next);
         size++;
       }

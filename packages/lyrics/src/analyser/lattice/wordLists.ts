@@ -10,7 +10,7 @@ import {
   type LexiconEntry,
   type PartOfSpeech,
 } from '../../lexicon';
-import type { WordList } from './wordSource';
+import type { PricedWord, WordList } from './wordSource';
 
 // Costs are on IPADIC's scale, where an everyday noun is about 5,500 and a verb about 7,500.
 const USUAL_COST = 6500;
@@ -106,18 +106,17 @@ function guessPartsOfSpeech(spelling: string, reading: string): PartOfSpeech[] {
 
 /** The last resort before guessing, so it is priced above every other word. */
 export function dictionaryWords(dictionary: Dictionary): WordList {
-  const hasPrefix = (prefix: string) => SINGLE_WORD.test(prefix) && dictionary.hasPrefix(prefix);
   return {
-    hasPrefix,
-    hasStem: hasPrefix,
-    spelled: spelling =>
-      (SINGLE_WORD.test(spelling) ? dictionary.spelled(spelling) : []).flatMap(
-        ({ reading, isCommon }) =>
-          guessPartsOfSpeech(spelling, reading).map(pos => ({
-            reading,
-            pos,
-            cost: isCommon ? 12000 : 13500,
-          })),
-      ),
+    hasPrefix: prefix => SINGLE_WORD.test(prefix) && dictionary.hasPrefix(prefix),
+    hasStem: stem => SINGLE_WORD.test(stem) && dictionary.hasOkurigana(stem),
+    spelled(spelling) {
+      const words: PricedWord[] = [];
+      if (!SINGLE_WORD.test(spelling)) return words;
+      for (const { reading, isCommon } of dictionary.spelled(spelling)) {
+        for (const pos of guessPartsOfSpeech(spelling, reading))
+          words.push({ reading, pos, cost: isCommon ? 12000 : 13500 });
+      }
+      return words;
+    },
   };
 }

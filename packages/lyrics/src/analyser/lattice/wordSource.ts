@@ -68,8 +68,15 @@ function inflected(stem: string, word: PricedWord, inflection: Inflection): Cand
     conjugation,
     form,
     entry: base === listed ? word.entry : undefined,
+    cache: undefined,
   };
-  return { morpheme, left: model.left, right: model.right, cost: word.cost + extraCost };
+  return {
+    morpheme,
+    left: model.left,
+    right: model.right,
+    cost: word.cost + extraCost,
+    surcharge: undefined,
+  };
 }
 
 /** Offers a list's words, in all their forms, as if IPADIC had them. */
@@ -97,7 +104,8 @@ export function wordSource(words: WordList, inflections: Inflection[]): Source {
   return {
     hasPrefix: prefix => words.hasPrefix(prefix) || cuts(prefix).length > 0,
     spelled(spelling) {
-      const candidates = words.spelled(spelling).flatMap(word => asItStands(spelling, word));
+      const candidates: Candidate[] = [];
+      for (const word of words.spelled(spelling)) candidates.push(...asItStands(spelling, word));
       for (const [stem, ending] of cuts(spelling)) {
         for (const [listed, forms] of byEnding.get(ending) ?? []) {
           for (const word of words.spelled(stem + listed)) {

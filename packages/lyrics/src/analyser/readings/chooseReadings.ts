@@ -2,8 +2,17 @@ import { minBy } from 'es-toolkit';
 import { readingsOfKanji } from '../../furigana';
 import { hasKanji } from '../../japanese';
 import { difficultyOf } from '../../lexicon';
-import { matchOf, perMorpheme } from '../matchOf';
-import { GAP, is, POTENTIAL_VERB, type Context, type Morpheme, type Piece } from '../morpheme';
+import { matchOf } from '../matchOf';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
+import {
+  GAP,
+  is,
+  POTENTIAL_VERB,
+  replaceMorpheme,
+  type Context,
+  type Morpheme,
+  type Piece,
+} from '../morpheme';
 import { NOUN_READINGS } from '../rules/nounReadings';
 import { READINGS_AFTER_NAMES, USUAL_READINGS } from '../rules/usualReadings';
 import { VERB_READINGS } from '../rules/verbReadings';
@@ -12,11 +21,16 @@ import { isAffixed, okuriganaOf, readAs, stemOf, substitutesFor } from './substi
 
 const COMPOUNDING = /^(名詞,(一般|サ変|固有|形容動詞|未知|接尾|数)|接頭詞)/;
 
-function byContext(piece: Piece, stem: string, okurigana: string, text: string) {
-  const rules = (piece.morpheme.form ? VERB_READINGS : NOUN_READINGS)[stem];
+const indexRules = (table: typeof NOUN_READINGS) =>
+  new Map(Object.entries(table).map(([stem, rules]) => [stem, Object.entries(rules)]));
+const NOUN_RULES = indexRules(NOUN_READINGS);
+const VERB_RULES = indexRules(VERB_READINGS);
+
+function readByContext(piece: Piece, stem: string, okurigana: string, text: string) {
+  const rules = (piece.morpheme.form ? VERB_RULES : NOUN_RULES).get(stem);
   if (!rules) return undefined;
   const around = surroundings(text, piece.start, piece.start + stem.length);
-  for (const [reading, pattern] of Object.entries(rules)) {
+  for (const [reading, pattern] of rules) {
     const morpheme = pattern.test(around) && readAs(piece, reading + okurigana);
     if (morpheme) return morpheme;
   }
@@ -32,7 +46,7 @@ function getRarity(morpheme: Morpheme, { lexicon, dictionary }: Context): number
 }
 
 /** IPADIC's first reading is sometimes one that neither the lexicon nor JMdict thinks usual. */
-const byCurrency = perMorpheme((_, morpheme, piece: Piece, context: Context) => {
+const byCurrency = memoizePerMorpheme((_, morpheme, piece: Piece, context: Context) => {
   const words = substitutesFor(piece).filter(
     other => !isAffixed(other) && other.conjugation !== POTENTIAL_VERB,
   );
@@ -60,7 +74,7 @@ export const chooseReadings: Step = (pieces, context) =>
     const { spelling, reading } = piece.morpheme;
     if (spelling === reading || !piece.rivals.length || !hasKanji(spelling)) return piece;
     const hasOneReading = piece.rivals.every(rival => rival.morpheme.reading === reading);
-    if (hasOneReading && !NOUN_READINGS[spelling]) return piece;
+    if (hasOneReading && !NOUN_RULES.has(spelling)) return piece;
     // Only the editor's own words come out of the lattice with an entry.
     if (piece.rivals[0]?.morpheme.entry) return piece;
     const okurigana = okuriganaOf(piece.morpheme);
@@ -69,8 +83,8 @@ export const chooseReadings: Step = (pieces, context) =>
     const [title] =
       (is(pieces[index - 1], /固有名詞|未知/) && READINGS_AFTER_NAMES.get(spelling)) || [];
     const settled =
-      (title && readAs(piece, title)) || byContext(piece, stem, okurigana, context.text);
-    if (settled) return { ...piece, morpheme: settled, readBy: 'context' };
+      (title && readAs(piece, title)) || readByContext(piece, stem, okurigana, context.text);
+    if (settled) return replaceMorpheme(piece, settled, 'context');
     const isUnlistedNoun =
       is(piece, /^名詞,一般/) &&
       !matchOf(context.lexicon, piece.morpheme) &&
@@ -81,5 +95,5 @@ export const chooseReadings: Step = (pieces, context) =>
       ?.map(reading => readAs(piece, reading + okurigana))
       .find(Boolean);
     const morpheme = usual ?? byCurrency(context.lexicon, piece.morpheme, piece, context);
-    return morpheme && morpheme !== piece.morpheme ? { ...piece, morpheme } : piece;
+    return morpheme && morpheme !== piece.morpheme ? replaceMorpheme(piece, morpheme) : piece;
   });

@@ -1,10 +1,11 @@
 import type { Lexicon } from '../../lexicon';
-import { matchOf, perMorpheme } from '../matchOf';
-import { describe, type Morpheme, type Piece } from '../morpheme';
+import { matchOf } from '../matchOf';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
+import { describe, replaceMorpheme, type Morpheme, type Piece } from '../morpheme';
 import { REINTERPRETATIONS } from '../rules/reinterpretations';
 import { surroundings, type Step } from '../step';
 
-const rulesFor = perMorpheme((lexicon, morpheme) => {
+const rulesFor = memoizePerMorpheme((lexicon, morpheme) => {
   const description = `${describe(morpheme)} ${matchOf(lexicon, morpheme)?.forms.join() ?? ''}`;
   return REINTERPRETATIONS.filter(({ from }) => from.test(description));
 });
@@ -30,7 +31,7 @@ export const reinterpret: Step = (pieces, { text, lexicon }) =>
       );
       const rival =
         fitting.find(({ morpheme }) => morpheme.form === piece.morpheme.form) ?? fitting[0];
-      if (rival) return { ...piece, morpheme: rival.morpheme };
+      if (rival) return replaceMorpheme(piece, rival.morpheme);
     }
     return piece;
   });

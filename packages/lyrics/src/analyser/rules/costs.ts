@@ -1,7 +1,8 @@
 /**
  * IPADIC learnt its costs from newspapers. The first row that matches a morpheme's description
  * adds to its cost. `exception` is tested at the morpheme's end offset and waives the cost, so a
- * lookbehind in it includes the morpheme itself.
+ * lookbehind in it includes the morpheme itself. Each `description` starts with ^ or a space and has
+ * no top-level alternation.
  */
 export const COSTS_IN_SONGS: [description: RegExp, cost: number, exception?: RegExp][] = [
   [/ (フィラー|その他)/, 3000],
@@ -16,7 +17,8 @@ export const COSTS_IN_SONGS: [description: RegExp, cost: number, exception?: Reg
   [/^誰が 連体詞/, Infinity, /ため|為/y],
   [/^[ぁ-ゖ]+ 動詞.* 一段 (体言接続|文語基本形) /, 4000],
   [/^について 助詞/, 6000, /(?![い行ゆ来]|お?いで|[きくこ][てたるいなれ])/y],
-  [/ 五段.* (いる|来る)$|^わけ 動詞.* 未然形/, 3500],
+  [/ 五段.* (いる|来る)$/, 3500],
+  [/^わけ 動詞.* 未然形/, 3500],
   [/^いたん 動詞/, 6000],
   [/ 動詞,非自立.* [ちじ]ゃう$/, -3000],
   [/^なら 助動詞/, 8000, /(?!な[いくか]|ぬ|ず)/y],

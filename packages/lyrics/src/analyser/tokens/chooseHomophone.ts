@@ -1,13 +1,14 @@
 import { uniqBy } from 'es-toolkit';
 import { hasKanji } from '../../japanese';
 import { isAffix, isGrammar, type Match } from '../../lexicon';
-import { matchOf, perMorpheme } from '../matchOf';
+import { matchOf } from '../matchOf';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { UNKNOWN, type Context, type Piece } from '../morpheme';
 import { HOMOPHONE_CLUES } from '../rules/homophones';
 import { surroundings } from '../step';
 
 /** Every word that the kana could be, across conjugations: まっ(て) is 待つ or 舞う. */
-const homophonesOf = perMorpheme((lexicon, morpheme, { rivals }: Piece): Match[] => {
+const homophonesOf = memoizePerMorpheme((lexicon, morpheme, { rivals }: Piece): Match[] => {
   const alike = rivals
     .map(rival => rival.morpheme)
     .filter(({ tag, form }) => form && form === morpheme.form && tag === morpheme.tag);

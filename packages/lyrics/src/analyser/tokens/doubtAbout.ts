@@ -10,7 +10,8 @@ import {
   type LexiconEntry,
   type Match,
 } from '../../lexicon';
-import { matchOf, perMorpheme } from '../matchOf';
+import { matchOf } from '../matchOf';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { is, type Context, type Morpheme, type Piece } from '../morpheme';
 import { EVEN_READINGS, USUAL_READINGS } from '../rules/usualReadings';
 import type { Doubt } from '../types';
@@ -39,7 +40,7 @@ function otherGuesses({ morpheme }: Piece): Partial<Token>[] {
 const isIn = (table: Map<string, string[]>, morpheme: Morpheme) =>
   table.get(stemOf(morpheme))?.some(stem => stem + okuriganaOf(morpheme) === morpheme.reading);
 
-const rivalReadings = perMorpheme((lexicon, morpheme, head: Piece, chosen: LexiconEntry) => {
+const rivalReadings = memoizePerMorpheme((lexicon, morpheme, head: Piece, chosen: LexiconEntry) => {
   const isEven = isIn(EVEN_READINGS, morpheme);
   if (!isEven && (morpheme.spelling.length === 1 || isIn(USUAL_READINGS, morpheme))) return [];
   const rivals = substitutesFor(head).flatMap(other => {

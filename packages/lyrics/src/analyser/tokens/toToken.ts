@@ -1,7 +1,7 @@
 import { furiganaOf } from '../../furigana';
 import { hasKanji, scriptOf, toHiragana, withoutBracketedKana } from '../../japanese';
 import { isGrammar } from '../../lexicon';
-import { perMorpheme } from '../matchOf';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { is, type Context, type Piece } from '../morpheme';
 import type { AnalysedToken } from '../types';
 import { chooseHomophone } from './chooseHomophone';
@@ -25,8 +25,15 @@ export function soundOf({ morpheme, start, end, sung }: Piece, text: string): st
   return stem + asSung(/[ぁ-ゖァ-ヴー〜]*$/.exec(written)?.[0] ?? '');
 }
 
+/** How everything after the word's head sounds, including a trailing stretch mark. */
+function readEndings({ head, endings, end }: Word, text: string): string {
+  if (end === head.end) return '';
+  const sounds = endings.reduce((sound, ending) => sound + soundOf(ending, text), '');
+  return asSung(sounds + text.slice((endings.at(-1) ?? head).end, end));
+}
+
 /** By the word as written and sung. The same few forms of each word recur. */
-const looksOf = perMorpheme(
+const looksOf = memoizePerMorpheme(
   () => new Map<string, Pick<AnalysedToken, 'reading' | 'script' | 'furigana'>>(),
 );
 
@@ -53,10 +60,7 @@ export function toToken(
   const { text } = context;
   const [charStart = 0, charEnd = 0] = [line.starts[head.start], line.ends[word.end - 1]];
   const surface = source.slice(charStart, charEnd);
-  const tail = asSung(
-    word.endings.map(ending => soundOf(ending, text)).join('') +
-      text.slice((word.endings.at(-1) ?? head).end, word.end),
-  );
+  const tail = readEndings(word, text);
   const reading = soundOf(head, text) + tail;
 
   const match = chooseHomophone(head, context);
