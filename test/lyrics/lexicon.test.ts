@@ -64,6 +64,17 @@ describe('every entry', () => {
       expect(keys.filter((key, index) => index && key <= keys[index - 1])).toEqual([]);
     }
   });
+
+  test('is in the same file as all other words whose reading starts with its kana', () => {
+    const wordsDirectory = new URL('../../packages/lyrics/lexicon/words/', import.meta.url);
+    const initials = readdirSync(wordsDirectory).flatMap(fileName => {
+      const text = readFileSync(new URL(fileName, wordsDirectory), 'utf8');
+      const [, ...rows] = text.trimEnd().split('\n');
+      const readings = rows.map(row => row.split('\t')[1]);
+      return [...new Set(readings.map(reading => reading[0]))];
+    });
+    expect(initials.filter((kana, index) => initials.indexOf(kana) !== index)).toEqual([]);
+  });
 });
 
 describe('look-up', () => {
