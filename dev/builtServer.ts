@@ -1,5 +1,6 @@
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { dirname } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
@@ -25,12 +26,12 @@ const postgresSettings = Object.fromEntries(
 export const buildServer = () =>
   run(process.execPath, ['--import', 'tsx', packagePath('build.ts')]);
 
-/** Runs the `node …` command of an npm script without npm, so that `child` is the program itself. */
-export function runScript(script: 'start' | 'migrate', settings: Environment, ...flags: string[]) {
-  const [, ...nodeArguments] = manifest.scripts[script].split(' ');
-  const child = spawn(process.execPath, [...nodeArguments, ...flags], {
+/** Runs a script of package.json through the shell, as npm does. */
+export function runScript(script: 'start' | 'migrate', settings: Environment) {
+  const child = spawn(manifest.scripts[script], {
+    shell: true,
     cwd: new URL('..', import.meta.url),
-    env: { ...postgresSettings, ...LOCAL_SETTINGS, ...settings },
+    env: { PATH: dirname(process.execPath), ...postgresSettings, ...LOCAL_SETTINGS, ...settings },
   });
   const ended = Promise.all([once(child, 'close'), text(child.stderr)]).then(([, stderr]) => ({
     exitCode: child.exitCode,
