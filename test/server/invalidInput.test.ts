@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { request } from 'node:http';
 import { SYNC_LIMITS } from '@hansojeol/study';
-import { chunk, cloneDeep } from 'es-toolkit';
+import { chunk, cloneDeep, noop } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { History } from '../../dev/history';
@@ -130,4 +132,16 @@ test('an oversized body without Content-Length gets 413', async () => {
     duplex: 'half',
   });
   expect(response.status).toBe(413);
+});
+
+test('a client that disconnects during its upload is logged as 400', async () => {
+  const upload = request(`${server.url}/delete-account`, {
+    method: 'POST',
+    headers: { 'Content-Length': 100, Expect: '100-continue' },
+  }).on('error', noop);
+  await once(upload, 'continue');
+  upload.destroy();
+  await expect
+    .poll(() => JSON.parse(server.logLines.at(-1)), { timeout: 10_000 })
+    .toMatchObject({ route: '/delete-account', status: 400 });
 });

@@ -20,13 +20,17 @@ const STATUS: Record<RefusalCode, ContentfulStatusCode> = {
   unavailable: 503,
 };
 
-function refusalFor(error: Error): Refusal {
+/** Node's error for a request whose client disconnected before sending the whole body. */
+const isAbortedRequest = (error: NodeJS.ErrnoException) =>
+  error.code === 'ECONNRESET' && error.message === 'aborted';
+
+function toRefusal(error: Error): Refusal {
   if (error instanceof Refusal) return error;
   if (isOutage(error)) return databaseUnavailable(error);
   if (error instanceof HTTPException && error.status === 403) {
     return new Refusal('forbidden', '허용되지 않은 요청이에요.');
   }
-  if (error instanceof HTTPException && error.status < 500) {
+  if ((error instanceof HTTPException && error.status < 500) || isAbortedRequest(error)) {
     return new Refusal('invalid', '요청 본문을 읽을 수 없어요.');
   }
   return new Refusal('internal', '서버에 문제가 생겼어요. 잠시 뒤에 다시 시도해 주세요.');
@@ -34,7 +38,7 @@ function refusalFor(error: Error): Refusal {
 
 /** Logs a failed request and sets its answer's status and headers. The body is the caller's. */
 export function refuse(c: Context, error: Error, log: Logger): Refusal {
-  const refusal = refusalFor(error);
+  const refusal = toRefusal(error);
   const status = STATUS[refusal.code];
   if (status >= 500) log.error({ err: error }, 'request failed');
   else if (refusal.cause) log.warn({ err: error }, 'request refused');
