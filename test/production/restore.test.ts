@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, onTestFinished, test } from 'vitest';
+import { advanceSongRevisions } from '../../apps/server/src/catalog/restore';
 import { outrunLostCursors } from '../../apps/server/src/study/restore';
 import { startTestServer } from '../support/server';
 import { Phone } from './phones';
@@ -33,4 +34,18 @@ test('a phone with a cursor from before a restore misses nothing written since',
     expect(inDrawer.tables.word.has(lemma)).toBe(true);
     expect(inDrawer.tables).toEqual(inUse.tables);
   }
+});
+
+test('a song edited after a restore does not match an ETag issued before it', async () => {
+  const server = await startTestServer();
+  onTestFinished(server.stop);
+  const backup = await server.publish({ title: '朝の駅' });
+  const lost = await server.publish({ title: '朝の駅', genre: 'anime' });
+  await server.db.execute(sql`update songs set revision = ${backup.revision}`);
+  await advanceSongRevisions(server.db);
+
+  await server.publish({ title: '朝の駅', genre: 'vocaloid' });
+  const headers = { 'If-None-Match': `W/"${lost.revision}"` };
+  const response = await server.call(`GET /v1/songs/${lost.id}`, { headers });
+  expect(response).toMatchObject({ status: 200, body: { genre: 'vocaloid' } });
 });

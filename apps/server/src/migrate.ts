@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { advanceSongRevisions } from './catalog/restore';
 import { runCommand } from './command';
 import { withDatabase } from './database/connect';
 import { applyMigrations } from './database/migrations';
@@ -16,6 +17,7 @@ await runCommand(() =>
     console.error('The database is up to date.');
     if (!restored) return;
     await outrunLostCursors(db, Date.now());
-    console.error('Every phone will fetch its rows again.');
+    await advanceSongRevisions(db);
+    console.error('Every phone will fetch its rows and songs again.');
   }),
 );
