@@ -1,15 +1,17 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import { imagePath } from '@hansojeol/design/card';
 import { sql } from 'drizzle-orm';
 import { after, chunk, range, without } from 'es-toolkit';
+import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { withDatabase } from '../../apps/server/src/database/connect';
 import { grantEditor } from '../../apps/server/src/editor/access/editors';
 import { buildServer, runScript, startBuiltServer } from '../../dev/builtServer';
 import { scratchDatabase } from '../../dev/databases';
 import { codeIn, openInbox } from '../../dev/inbox';
+import { startCardServer } from '../cards/support';
 import { reviewLog } from '../support/database';
-import { startTestServer } from '../support/server';
 import { expectedTables, Phone } from './phones';
 
 // Every test of the built programs is in this file, because a build replaces dist/.
@@ -18,7 +20,7 @@ const mails = [];
 let local, inbox, settings;
 beforeAll(async () => {
   [local, inbox] = await Promise.all([
-    startTestServer(),
+    startCardServer(),
     openInbox(mail => mails.push(mail)),
     buildServer(),
   ]);
@@ -92,6 +94,15 @@ test('a server that is asked to stop first answers the request under way', async
   expect(codeIn(mails.at(-1))).toHaveLength(6);
   expect(await ended).toEqual(CLEAN_EXIT);
   expect(lines.map(({ msg }) => msg)).toEqual(['stopping', 'request', 'stopped']);
+});
+
+test('the built server renders a card image in its worker', async () => {
+  const server = await start();
+  const song = await local.publish();
+  const { share } = await local.earn(await local.signIn(), { refId: song.id });
+  const response = await fetch(server.url + imagePath(share, 'preview.png'));
+  expect(await sharp(await response.arrayBuffer()).metadata()).toMatchObject({ width: 1200 });
+  expect(await server.stop()).toEqual(CLEAN_EXIT);
 });
 
 test('no review is lost or doubled while servers are killed and connections cut', async () => {

@@ -60,6 +60,7 @@ await runCommand(async () => {
   const app = createApp(services, { ...services, db: deskDb });
   const server = await listen(app, settings.HOST, settings.PORT);
   const stopSweeper = startSweeper(services);
+  services.imageWorkers.start();
 
   const stop = once(async () => {
     log.info('stopping');

@@ -12,8 +12,10 @@ export const createImageWorkers = ({ file, execArgv = [] }: WorkerEntry): ImageW
     execArgv: [...execArgv, '--expose-gc'],
     // sharp's recommendation against heap fragmentation under glibc.
     env: { MALLOC_ARENA_MAX: '2' },
+    // Starting a worker takes as long as a render.
+    minProcesses: 1,
     maxProcesses: CONCURRENT_IMAGE_JOBS,
-    idleTimeoutMs: 15 * 60_000,
+    idleTimeoutMs: 60_000,
     taskTimeoutMs: 20_000,
     failureMessage: '이미지를 만들지 못했어요. 잠시 뒤에 다시 시도해 주세요.',
   });

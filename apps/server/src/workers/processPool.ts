@@ -8,6 +8,8 @@ export interface ProcessPool<Tasks extends TaskMap> {
     name: Name,
     ...input: Parameters<Tasks[Name]>
   ): Promise<Awaited<ReturnType<Tasks[Name]>>>;
+  /** Starts `minProcesses` processes ahead of the first task. */
+  start(): void;
   /** Terminates the running processes. A later task starts a new one. */
   stop(): Promise<void>;
 }
@@ -21,6 +23,8 @@ export interface WorkerEntry {
 interface ProcessPoolOptions extends WorkerEntry {
   /** The whole environment of a worker: nothing is inherited. */
   env?: Record<string, string>;
+  /** This many processes are exempt from `idleTimeoutMs`. */
+  minProcesses: number;
   maxProcesses: number;
   idleTimeoutMs: number;
   taskTimeoutMs: number;
@@ -40,22 +44,24 @@ export function createProcessPool<Tasks extends TaskMap>(
     await pool?.destroy();
   }
 
-  function startPool() {
+  function createPool() {
     const pool: Tinypool = new Tinypool({
       runtime: 'child_process',
       filename: pathToFileURL(options.file).href,
       execArgv: options.execArgv ?? [],
       env: options.env,
       serialization: 'advanced',
-      minThreads: 0,
+      minThreads: options.minProcesses,
       maxThreads: options.maxProcesses,
       idleTimeout: options.idleTimeoutMs,
     });
     return pool.on('error', () => destroyPool(pool));
   }
 
+  const getPool = () => (currentPool ??= createPool());
+
   async function runTask<Result>(request: TaskRequest<Tasks>) {
-    const pool = (currentPool ??= startPool());
+    const pool = getPool();
     const response: TaskResponse<Result> = await pool
       .run(request, { signal: AbortSignal.timeout(options.taskTimeoutMs) })
       .catch(async (cause: unknown) => {
@@ -67,5 +73,9 @@ export function createProcessPool<Tasks extends TaskMap>(
     return response.result;
   }
 
-  return { run: (name, ...input) => runTask({ name, input }), stop: () => destroyPool() };
+  return {
+    run: (name, ...input) => runTask({ name, input }),
+    start: getPool,
+    stop: () => destroyPool(),
+  };
 }
