@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { readdirSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { posix } from 'node:path';
 import { imagePath } from '@hansojeol/design/card';
 import { sql } from 'drizzle-orm';
 import { after, chunk, range, without } from 'es-toolkit';
@@ -7,9 +9,11 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { withDatabase } from '../../apps/server/src/database/connect';
 import { grantEditor } from '../../apps/server/src/editor/access/editors';
+import { packagePath } from '../../apps/server/src/packagePath';
 import { buildServer, runScript, startBuiltServer } from '../../dev/builtServer';
 import { scratchDatabase } from '../../dev/databases';
 import { codeIn, openInbox } from '../../dev/inbox';
+import lockfile from '../../package-lock.json';
 import { startCardServer } from '../cards/support';
 import { reviewLog } from '../support/database';
 import { expectedTables, Phone } from './phones';
@@ -43,6 +47,18 @@ const CLEAN_EXIT = { exitCode: 0, stderr: '' };
 const oneSentence = words => ({
   exitCode: 1,
   stderr: expect.stringMatching(new RegExp(`^.*${words}.*\\.\\n$`)),
+});
+
+test('the build imports only production dependencies', () => {
+  const code = readdirSync(packagePath('dist'))
+    .filter(name => name.endsWith('.js'))
+    .map(name => readFileSync(packagePath('dist', name), 'utf8'))
+    .join('');
+  const lockKeys = code
+    .match(/(?<=")\.\.\/[^"]*node_modules\/(@[^/]+\/)?[^/]+/g)
+    .map(path => posix.join('apps/server/dist', path));
+  expect(lockKeys).toContain('node_modules/hono');
+  expect(lockKeys.filter(key => lockfile.packages[key].dev)).toEqual([]);
 });
 
 describe('starting', () => {
