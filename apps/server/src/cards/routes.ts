@@ -10,7 +10,11 @@ import { cardPage, missingCardPage } from './page';
 import { RENDITIONS } from './renditions';
 import { createCardFinder } from './sharedCard';
 import { findSignature, signCard } from './shares';
-import { decodeSignatureUpload, MAX_UPLOAD_BYTES, signatureUploadSchema } from './signatureUpload';
+import {
+  decodeSignatureUpload,
+  MAX_SIGNATURE_BODY_BYTES,
+  signatureUploadSchema,
+} from './signatureUpload';
 
 const SIGNINGS: RateLimit = { name: 'signings', times: 120, perMinutes: 10 };
 
@@ -29,7 +33,7 @@ export function cardRoutes(services: Services) {
     .put(
       '/v1/cards/:cardId{[\\w.-]+}/signature',
       signedIn(services),
-      atMostBytes(MAX_UPLOAD_BYTES),
+      atMostBytes(MAX_SIGNATURE_BODY_BYTES),
       jsonBody(signatureUploadSchema),
       async c => {
         await spend(services, SIGNINGS, c.var.user.id);

@@ -3,7 +3,7 @@ import { string } from 'yup';
 
 const MAX_PNG_BYTES = 2_000_000;
 /** Base64 adds a third. */
-export const MAX_UPLOAD_BYTES = MAX_PNG_BYTES * 1.5;
+export const MAX_SIGNATURE_BODY_BYTES = MAX_PNG_BYTES * 1.5;
 
 const PNG_MAGIC = Buffer.from('89504e470d0a1a0a', 'hex');
 
