@@ -20,6 +20,8 @@ const TELLING_LENGTH = 5;
 function isGrammarMeant(spelling: string, { parts, first, next }: Run): boolean {
   // 失くしたもの + の + 重さ
   if (spelling === 'ものの' && isWord(next)) return false;
+  // 泣き止む + の + に + は
+  if (spelling === 'のに' && next?.morpheme.spelling === 'は') return false;
   const isEnding =
     is(first, /接続助詞|接尾/) ||
     (is(first, /^助動詞/) && !/^(で|じゃ)$/.test(first.morpheme.spelling));
@@ -51,6 +53,8 @@ function isWordMeant({ lemma, reading, pos }: LexiconEntry, spelling: string, ru
     next?.morpheme.base === 'なる'
   )
     return false;
+  // In ゴールの + 先 + に the modifier shows that 先 is a noun.
+  if (spelling === '先に' && is(previous, /連体/)) return false;
   // 歩いて + いけ + ない is no prohibition.
   if (is(first, /非自立/) && /^[てで]$/.test(previous?.morpheme.spelling ?? '')) return false;
   if (is(first, pos === 'expression' ? /^助動詞/ : /^助/) || (hasGrammar && is(first, /接尾/)))

@@ -14,10 +14,10 @@ function getUnlistedCost({ spelling, tag }: Morpheme): number {
   if (tag.includes('固有名詞')) return /^\p{sc=Han}{2,3}$/u.test(spelling) ? 2000 : 7000;
   // 紅蓮の炎 is better read word by word.
   if (/\p{sc=Han}の\p{sc=Han}/u.test(spelling)) return 7000;
-  // Newspapers write 播種 as は種 and 目途 as 目と; in lyrics those kana are particles.
+  // Newspapers write 播種 as は種 and 目途 as 目と; in lyrics those kana are particles or endings.
   if (
     tag.startsWith('名詞') &&
-    /^[はがをにのともでへ]\p{sc=Han}|^\p{sc=Han}[はがをにのともでへ]$/u.test(spelling)
+    /^[はがをにのともでへ]\p{sc=Han}|^\p{sc=Han}[はがをにのともでへろよ]$/u.test(spelling)
   )
     return 7000;
   // 輝ける, 夢にも and 今上 have meanings when they are read word by word.

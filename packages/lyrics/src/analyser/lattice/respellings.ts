@@ -74,6 +74,7 @@ const HABITS: [pattern: RegExp, replacer: Replacer, cost: number, only?: RegExp]
   [SLURRED_AI_OI, restoreDiphthong('a'), 2000, ADJECTIVE], // やべえ
   [SLURRED_AI_OI, restoreDiphthong('o'), 2000, ADJECTIVE], // すげー
   [SLURRED_UI, restoreDiphthong('u'), 2000, ADJECTIVE], // だりぃ
+  [/(?<=[悪良痛怖寒暑高安若])か(?=ない|ね[えぇー])/g, () => 'く', 1000, ADJECTIVE], // 悪かない
   [ANY_OLD_KANA, old => OLD_KANA[old] ?? old, 2500], // ゐる, しづか
 ];
 

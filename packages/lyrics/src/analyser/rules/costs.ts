@@ -27,7 +27,7 @@ export const COSTS_IN_SONGS: [description: RegExp, cost: number, exception?: Reg
   [/^どうして /, 9000, /(?!い?(る|ます|た[のかん]|た$))/y],
   [/^[今小] 接頭詞/, 2500],
   [/ 名詞,接尾,(人名|地域)/, 1000],
-  [/^(あかん|せーの|ただいま) 感動詞/, -4000],
+  [/^(あかん|あー|せーの|ただいま) 感動詞/, -4000],
   // 負けたっていい is concessive, while 負けたって言う and 負けたってさ quote.
   [
     /^(たって 助詞|だって 助動詞)/,
@@ -35,7 +35,11 @@ export const COSTS_IN_SONGS: [description: RegExp, cost: number, exception?: Reg
     /[言思聞知分伝気話事噂]|い[うっわえ]|わか|おも|こと|[さねよ]$/y,
   ],
   // The て of 待ってたって stands for てい.
-  [/^[てで] 助詞,接続助詞/, Infinity, /(?!たって)/y],
+  [
+    /^[てで] 助詞,接続助詞/,
+    Infinity,
+    /(?!たって|たより|られ|たい(?!せつ|よう|へん|くつ|おん|ど|て|し))/y,
+  ],
   // Kana that more often belong to the neighbouring words: 愛はいらない, 遠回りした, これでいい.
   [/^はい[らりるれ] 動詞/, Infinity, /(?<=(^|[ 、にへがもはてで]|から)はい.)|(?<=はい[りれ])/y],
   [/^した 名詞/, 4000, /(?<=(^|[ の])した)|[をへにで]/y],
@@ -57,6 +61,14 @@ export const COSTS_IN_SONGS: [description: RegExp, cost: number, exception?: Reg
   [/^なされ 動詞.* 連用形/, 4000],
   // 追って and 待った are verb forms far more often than nouns.
   [/^\S+っ[てた] 名詞/, 3000],
+  [/^はっ 動詞/, 8000, /(?<=(^|[をにが\p{sc=Han}\p{sc=Kana}])はっ)|(?!て)/uy],
+  [/^いいや /, 5000, /(?<=(^|\P{L})いいや)/uy],
+  [/^[てで]?け 助/, Infinity, /(?!な[いくかき]|ね[えぇー])/y],
+  [/^先に 副詞/, Infinity, /(?<!の先に)/y],
+  [/^のに 助詞/, Infinity, /(?!は[^ぁ-ゖ])/y],
+  [/^千 /, 5000, /(?!切[らりるれっ])/y],
+  // 長すぎる has meanings as 長い + すぎる; listed compounds are joined again later.
+  [/ 動詞,自立.* \S+[す過]ぎる$/, 6000],
   // 出し is a form of 出す; the literary past of 出る is 出でし.
   [/^し 助動詞/, Infinity, /(?<!出し)/y],
   // 鳴らせ is the imperative of 鳴らす rather than a causative stem of 鳴る.

@@ -53,6 +53,7 @@ export const EXTRA_ENDINGS: Row[] = [
   ...afterTe('らん', '계속 ~할 수 있다', BEFORE_NAI, 6000), // やってらんない
   ['といで', '~하고 오렴', TE, MASU, 6000],
   ...afterTe('おいで', '~하고 오렴', MASU, 5000),
+  ...afterTe('おくれ', '~해 다오', MASU, 4000),
   ...afterTe('ごらん', '~해 보렴', MASU, 3000),
   ...afterTe('こう', '~해 가자', MASU, 7500), // 歩いてこう
   ...afterTe('け', '~해 가라', MASU, 7500), // 飛んでけ
