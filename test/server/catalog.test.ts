@@ -107,3 +107,17 @@ test.each([
 ])('GET %s answers %i', async (path, status) => {
   expect((await server.call(`GET ${path}`)).status).toBe(status);
 });
+
+test.each([
+  ['br', 'br'],
+  ['gzip', 'gzip'],
+  ['gzip, br', 'gzip'],
+  ['identity', null],
+])('the first request for a song that accepts %j is encoded as %j', async (accepted, expected) => {
+  const song = await server.publish();
+  const { headers, body } = await server.call(`GET /v1/songs/${song.id}`, {
+    headers: { 'Accept-Encoding': accepted },
+  });
+  expect(headers.get('Content-Encoding')).toBe(expected);
+  expect(body).toEqual(song);
+});

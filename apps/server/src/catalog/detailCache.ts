@@ -42,7 +42,7 @@ export function createDetailCache(db: Database) {
       bytes: await cache.forceFetch(keyOf(encoding), { context: { id, encoding } }),
     });
     if (accepted.includes('br')) {
-      if (cache.has(keyOf('br'))) return encodedAs('br');
+      if (cache.has(keyOf('br')) || !accepted.includes('gzip')) return encodedAs('br');
       // Brotli is a quarter smaller, but too slow to keep this caller waiting for.
       encodedAs('br').catch(noop);
     }
