@@ -20,9 +20,20 @@ const gram = (side: Side, text: string) => crc32(text, SEEDS[side]) | 0;
 /** Marks the songs with lyrics, which a common query must not crowd out. */
 export const PUBLISHED = 0;
 
-export const publishedFirst = (probes: Probe[]) => [
+/** Marks one song in `SAMPLE_INTERVAL`. */
+export const SAMPLED = 1;
+const SAMPLE_INTERVAL = 32;
+
+export const isSampled = (songId: string) => crc32(songId) % SAMPLE_INTERVAL === 0;
+
+/**
+ * Published songs come first. GIN reads every match before it returns one, so a single gram is
+ * then tried on the sample. A very common gram fills the shortlist there, and its full probe
+ * never runs.
+ */
+export const orderProbes = (probes: Probe[]) => [
   ...probes.map(probe => [...probe, PUBLISHED]),
-  ...probes,
+  ...probes.flatMap(probe => (probe.length === 1 ? [[...probe, SAMPLED], probe] : [probe])),
 ];
 
 /** An open syllable, or else one character. */

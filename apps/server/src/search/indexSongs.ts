@@ -7,7 +7,7 @@ import type { Queries } from '../database/connect';
 import type { Analysis } from '../editor/analysis';
 import { splitTitle } from '../karaoke/matching/titles';
 import { karaokeReleases } from '../karaoke/tables';
-import { gramsOf, PUBLISHED } from './grams';
+import { gramsOf, isSampled, PUBLISHED, SAMPLED } from './grams';
 import { joinKeys, keysOf } from './keys';
 import { GRAM_INDEX, searchEntries } from './tables';
 
@@ -86,7 +86,10 @@ async function writeEntries(tx: Queries, analysis: Analysis, songIds: string[]) 
       artist: keysOfAll(credits),
       note: { ...keysOfAll(notes), skeletons: [] },
     };
-    const grams = gramsOf(keys).concat(isPublished ? PUBLISHED : []);
+    const grams = gramsOf(keys).concat(
+      isPublished ? PUBLISHED : [],
+      isSampled(song.songId) ? SAMPLED : [],
+    );
     return { ...song, keys, grams };
   });
   await tx.delete(searchEntries).where(isAnyOf(searchEntries.songId, songIds));

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { probeFor, publishedFirst, SIDES, type Extent, type Probe, type Side } from './grams';
+import { orderProbes, probeFor, SIDES, type Extent, type Probe, type Side } from './grams';
 import type { Keys, SongKeys } from './keys';
 import { parseQuery, type Form, type Query } from './query';
 
@@ -11,7 +11,7 @@ export interface Lookup {
   rank(keys: SongKeys): number;
 }
 
-const MOST_SONGS = 60;
+export const SHORTLIST_SIZE = 60;
 const EXTENTS: Extent[] = ['whole', 'start', 'part'];
 
 /** How much of a name matches counts most, then which name it is, then how it was spelled. */
@@ -47,9 +47,9 @@ export function asOneName(text: string): Lookup {
   const query = parseQuery(text);
   return {
     probes: EXTENTS.flatMap(extent =>
-      SIDES.flatMap(side => publishedFirst(probesOf(query, side, extent))),
+      SIDES.flatMap(side => orderProbes(probesOf(query, side, extent))),
     ),
-    mostSongs: MOST_SONGS,
+    mostSongs: SHORTLIST_SIZE,
     rank: keys => Math.min(rankIn(keys.title, query), rankInRest(keys, query)),
   };
 }
@@ -77,8 +77,8 @@ export function asTwoNames(text: string): Lookup {
   const rankAs = (keys: SongKeys, title: Query, rest: Query) =>
     rankIn(keys.title, title) + rankInRest(keys, rest);
   return {
-    probes: isSpaced && cuts.length <= 2 ? publishedFirst(probes) : probes,
-    mostSongs: MOST_SONGS,
+    probes: isSpaced && cuts.length <= 2 ? orderProbes(probes) : probes,
+    mostSongs: SHORTLIST_SIZE,
     rank: keys =>
       Math.min(
         ...cuts.flatMap(({ first, second }) => [

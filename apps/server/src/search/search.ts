@@ -4,12 +4,13 @@ import { sortBy } from 'es-toolkit';
 import { songColumns } from '../catalog/songs';
 import { artists, songs } from '../catalog/tables';
 import type { Database } from '../database/connect';
-import { asOneName, asTwoNames } from './lookups';
+import { asOneName, asTwoNames, SHORTLIST_SIZE } from './lookups';
 import { asNearMiss } from './nearMiss';
 import { searchEntries } from './tables';
 
 const MOST_RESULTS = 30;
-const HITS_PER_PROBE = sql.raw('40');
+/** One probe must be able to fill a shortlist, or `orderProbes` could not skip the full probe. */
+const HITS_PER_PROBE = sql.raw(String(SHORTLIST_SIZE));
 
 /**
  * The probes run in order until they have found songs enough. A recursive union drops repeats as
