@@ -155,6 +155,24 @@ test('markup in a title, a translation or a meaning stays text', async ({ desk }
   await expect(desk.page.locator('marquee')).toHaveCount(0);
 });
 
+test('lyrics that were edited but not analysed block publishing until the edit is cancelled', async ({
+  desk,
+}) => {
+  await desk.paste('夢を見た');
+  await desk.field('제목').fill('書きかけの歌');
+  await desk.field('아티스트').fill('先の楽団');
+  await desk.step('가사');
+  await desk.field('가사').fill('夢を見ていた');
+  await desk.step('공개');
+  await expect(desk.role('button', '공개하기')).toBeDisabled();
+
+  await desk.click(/고친 가사를 분석하거나/, 'link');
+  await expect(desk.field('가사')).toHaveValue('夢を見ていた');
+  await desk.click('수정 취소');
+  await desk.step('공개');
+  await expect(desk.role('button', '공개하기')).toBeEnabled();
+});
+
 test('an oversized file is refused by the page without being sent', async ({ desk }) => {
   await desk.paste('夢を見た');
   // A request would now fail with a connection error instead of the size limit.

@@ -2,17 +2,19 @@ import { Link, useLocation } from 'wouter';
 import { Icon } from '../kit/Icon';
 import { useKeys } from '../kit/useKeys';
 import type { DraftState } from './draftSession';
+import { useUnsentLyrics } from './lyrics/unsentLyrics';
 import { pathTo, STEP_NAMES, STEPS, type Step } from './steps';
 import { stopsIn } from './words/stops';
 
-function savingText({ failure, isSaved }: DraftState) {
-  if (isSaved) return '저장됨';
+function formatSaveStatus({ failure, isSaved }: DraftState, hasUnsentLyrics: boolean) {
+  if (isSaved) return hasUnsentLyrics ? '고친 가사 분석 전' : '저장됨';
   return failure ? '저장 안 됨' : '저장 중';
 }
 
 export function StepBar({ state, step }: { state: DraftState; step: Step }) {
   const { draft } = state;
   const [, navigate] = useLocation();
+  const hasUnsentLyrics = useUnsentLyrics(draft.id) !== undefined;
   const stops = stopsIn(draft.lines).length;
   // On the first step the same keys bring the lyrics in.
   const next = step === 'lyrics' ? undefined : STEPS[STEPS.indexOf(step) + 1];
@@ -41,7 +43,7 @@ export function StepBar({ state, step }: { state: DraftState; step: Step }) {
       </nav>
       <div className="inline">
         <span className="caption" role="status">
-          {savingText(state)}
+          {formatSaveStatus(state, hasUnsentLyrics)}
         </span>
         {next && (
           <Link

@@ -5,7 +5,7 @@ import type { RowError } from '../../../../karaoke/readReleaseList';
 import { Button } from '../kit/Button';
 import { Choices } from '../kit/Choices';
 import { Problem } from '../kit/Problem';
-import { groupOf, isTaken, type Group, type RowDecisions } from './decisions';
+import { getRowGroup, isTaken, type Group, type RowDecisions } from './decisions';
 import { ReleaseTable } from './ReleaseTable';
 import { RowErrors } from './RowErrors';
 
@@ -24,7 +24,7 @@ interface Props {
 }
 
 export function ListPreview({ name, rows, errors, call, onConfirm }: Props) {
-  const groups: Partial<Record<Group, PreviewRow[]>> = groupBy(rows, groupOf);
+  const groups: Partial<Record<Group, PreviewRow[]>> = groupBy(rows, getRowGroup);
   const [group, setGroup] = useState<Group>(groups.unsure ? 'unsure' : 'taken');
   const [decisions, setDecisions] = useState<RowDecisions>({});
   const taken = rows.filter(row => isTaken(row, decisions)).length;

@@ -1,6 +1,6 @@
 import type { PreviewRow } from '../../../../karaoke/previewImport';
 import { Empty } from '../kit/Empty';
-import { decide, isTaken, songIdOf, type RowDecisions } from './decisions';
+import { decide, hasUnlinkedCandidates, isTaken, songIdOf, type RowDecisions } from './decisions';
 
 const STATUS_NAMES = { new: '추가', changed: '변경', unchanged: '그대로' };
 
@@ -31,6 +31,11 @@ function ReleaseRow({ row, decisions, onChange }: Props & { row: PreviewRow }) {
             {row.verdict === 'doubtful' && (
               <span className="tag" data-tone="caution">
                 일본 곡인가요?
+              </span>
+            )}
+            {hasUnlinkedCandidates(row) && (
+              <span className="tag" data-tone="caution">
+                같은 제목이 있어요
               </span>
             )}
           </span>

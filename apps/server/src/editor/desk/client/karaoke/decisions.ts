@@ -6,10 +6,13 @@ export type RowDecisions = Record<string, RowDecision>;
 
 export type Group = 'unsure' | 'taken' | 'skipped';
 
+export const hasUnlinkedCandidates = ({ song, candidates }: PreviewRow) =>
+  !song && candidates.length > 0;
+
 /** Where the preview lists a row. It stays there whatever the editor decides. */
-export function groupOf({ verdict, song, candidates }: PreviewRow): Group {
-  if (verdict === 'notJapanese') return 'skipped';
-  return verdict === 'doubtful' || (!song && candidates.length > 0) ? 'unsure' : 'taken';
+export function getRowGroup(row: PreviewRow): Group {
+  if (row.verdict === 'notJapanese') return 'skipped';
+  return row.verdict === 'doubtful' || hasUnlinkedCandidates(row) ? 'unsure' : 'taken';
 }
 
 export const isTaken = (row: PreviewRow, decisions: RowDecisions) =>

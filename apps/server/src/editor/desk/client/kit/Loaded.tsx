@@ -1,7 +1,12 @@
+import { Refusal } from '@hansojeol/study';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { Empty } from './Empty';
+
+/** Sending the same input again would fail the same way. */
+const isInputError = (error: Error) =>
+  error instanceof Refusal && (error.code === 'invalid' || error.code === 'too_large');
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -15,7 +20,7 @@ export function Loaded<Data>({ query, children }: Props<Data>) {
   return (
     <Empty icon="alert">
       <p role="alert">{query.error.message}</p>
-      <Button onClick={() => query.refetch()}>다시 시도</Button>
+      {!isInputError(query.error) && <Button onClick={() => query.refetch()}>다시 시도</Button>}
     </Empty>
   );
 }

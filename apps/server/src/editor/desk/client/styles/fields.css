@@ -96,6 +96,10 @@ input[type='checkbox'] {
     background: var(--page);
     color: var(--ink);
     box-shadow: 0 1px 6px #0b12200d;
+
+    @media (prefers-color-scheme: dark) {
+      background: var(--outline);
+    }
   }
   input {
     position: absolute;

@@ -5,7 +5,7 @@ import { Field } from '../../kit/Field';
 import { FileButton } from '../../kit/FileButton';
 import { Form } from '../../kit/Form';
 import { useKeys } from '../../kit/useKeys';
-import { useUnsentText } from '../../kit/useUnsentText';
+import { setUnsentLyrics, useUnsentLyrics } from './unsentLyrics';
 
 const carriesFile = (event: DragEvent) => event.dataTransfer.types.includes('Files');
 
@@ -16,8 +16,11 @@ interface Props {
 }
 
 export function LyricsForm({ draftId = 'new', initial = '', bringIn }: Props) {
-  const { text, setText, forget } = useUnsentText(draftId, initial);
-  const { mutate, isPending, error } = useMutation({ mutationFn: bringIn, onSuccess: forget });
+  const text = useUnsentLyrics(draftId) ?? initial;
+  const { mutate, isPending, error } = useMutation({
+    mutationFn: bringIn,
+    onSuccess: () => setUnsentLyrics(draftId, undefined),
+  });
   const send = (lyrics: string | File = text) => isPending || mutate(lyrics);
   useKeys({ 'Mod+Enter': () => send() });
 
@@ -42,13 +45,20 @@ export function LyricsForm({ draftId = 'new', initial = '', bringIn }: Props) {
         rows={13}
         autoFocus
         value={text}
-        onChange={setText}
+        onChange={typed => setUnsentLyrics(draftId, typed === initial ? undefined : typed)}
       />
       <div className="inline apart">
         <FileButton onPick={send}>파일 고르기</FileButton>
-        <Button look="filled" type="submit" busy={isPending} aria-keyshortcuts="Control+Enter">
-          분석하기 <kbd aria-hidden>Ctrl ↵</kbd>
-        </Button>
+        <div className="inline">
+          {text !== initial && (
+            <Button look="text" onClick={() => setUnsentLyrics(draftId, undefined)}>
+              {initial ? '수정 취소' : '비우기'}
+            </Button>
+          )}
+          <Button look="filled" type="submit" busy={isPending} aria-keyshortcuts="Control+Enter">
+            분석하기 <kbd aria-hidden>Ctrl ↵</kbd>
+          </Button>
+        </div>
       </div>
     </Form>
   );

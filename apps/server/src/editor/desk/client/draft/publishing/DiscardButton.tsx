@@ -4,6 +4,7 @@ import { useLocation } from 'wouter';
 import { Button } from '../../kit/Button';
 import { Dialog } from '../../kit/Dialog';
 import type { StepProps } from '../draftSession';
+import { setUnsentLyrics } from '../lyrics/unsentLyrics';
 import { draftApi } from '../openSession';
 
 export function DiscardButton({ draft: { id }, session }: StepProps) {
@@ -12,7 +13,10 @@ export function DiscardButton({ draft: { id }, session }: StepProps) {
   const discard = useMutation({
     mutationFn: () =>
       session.call(revision => draftApi.$delete({ param: { id }, json: { revision } })),
-    onSuccess: () => navigate('/', { replace: true }),
+    onSuccess() {
+      setUnsentLyrics(id, undefined);
+      navigate('/', { replace: true });
+    },
   });
 
   return (

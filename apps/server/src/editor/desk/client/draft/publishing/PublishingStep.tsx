@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { parseResponse } from 'hono/client';
 import { Link, useLocation } from 'wouter';
-import { draftBlockers } from '../../../../drafts/blockers';
+import { draftBlockers, type Blocker } from '../../../../drafts/blockers';
 import type { Draft } from '../../../../drafts/wire';
 import { Button } from '../../kit/Button';
 import { Dialog } from '../../kit/Dialog';
@@ -10,11 +10,17 @@ import { Section } from '../../kit/Page';
 import { Problem } from '../../kit/Problem';
 import { artworkUrl, SongLabel } from '../../kit/SongLabel';
 import type { StepProps } from '../draftSession';
+import { useUnsentLyrics } from '../lyrics/unsentLyrics';
 import { draftApi } from '../openSession';
 import { StepPage } from '../StepPage';
 import { pathTo, STEP_NAMES } from '../steps';
 import { DiscardButton } from './DiscardButton';
 import { remindersFor, type Finding } from './reminders';
+
+const UNSENT_LYRICS: Blocker = {
+  step: 'lyrics',
+  message: '고친 가사를 분석하거나 수정을 취소해 주세요.',
+};
 
 interface FindingsProps {
   title: string;
@@ -45,7 +51,8 @@ const Findings = ({ title, tone, draft, findings }: FindingsProps) =>
 export function PublishingStep({ draft, session }: StepProps) {
   const { id, details, lines } = draft;
   const [, navigate] = useLocation();
-  const blockers = draftBlockers(details, lines);
+  const hasUnsentLyrics = useUnsentLyrics(id) !== undefined;
+  const blockers = draftBlockers(details, lines).concat(hasUnsentLyrics ? UNSENT_LYRICS : []);
   const isReady = blockers.length === 0;
   const publish = useMutation({
     mutationFn: (overwrite: boolean) =>
@@ -61,7 +68,11 @@ export function PublishingStep({ draft, session }: StepProps) {
   return (
     <StepPage
       title={isReady ? '공개할 준비가 됐어요' : '아직 공개할 수 없어요'}
-      about="다시 공개해도 학습자의 단어와 복습 일정은 그대로예요."
+      about={
+        draft.songId
+          ? '다시 공개해도 학습자의 단어와 복습 일정은 그대로예요.'
+          : '공개하면 학습자가 바로 찾을 수 있고, 나중에도 고칠 수 있어요.'
+      }
     >
       <div className="row summary">
         <SongLabel song={{ ...details, artworkUrl: artworkUrl(details.artworkId) }} />
