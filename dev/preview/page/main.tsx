@@ -10,6 +10,7 @@ import { bannerNotifier } from './bannerNotifier';
 import { browserSharing } from './browserSharing';
 import { browserImages, browserStorage } from './browserStorage';
 import { ClockPlayer } from './ClockPlayer';
+import { preventClippedScrolling } from './preventClippedScrolling';
 import { TimeInput } from './TimeInput';
 
 function watchNetwork(listener: (isOnline: boolean) => void) {
@@ -38,4 +39,5 @@ const services: Services = {
   hideSplash() {},
 };
 
+preventClippedScrolling();
 createRoot(document.querySelector('#root') ?? document.body).render(<App services={services} />);

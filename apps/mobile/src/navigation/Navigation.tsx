@@ -1,8 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { palettes } from '@hansojeol/design/tokens';
 import { DefaultTheme, NavigationContainer, useNavigation } from '@react-navigation/native';
 import { mapValues } from 'es-toolkit/object';
 import { useEffect, useState } from 'react';
+import { SheetHost } from '../components/SheetHost';
 import { useServices } from '../hooks/useServices';
 import { useAppDispatch, useAppSelector, useAppStore } from '../hooks/useStore';
 import { celebrationStarted } from '../store/slices/cards';
@@ -58,9 +58,9 @@ export function Navigation() {
       onReady={() => setReady(true)}
       onStateChange={() => store.dispatch(holdReleased())}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <Stack />
-      </BottomSheetModalProvider>
+      </SheetHost>
       {isReady && <Interruptions />}
     </NavigationContainer>
   );

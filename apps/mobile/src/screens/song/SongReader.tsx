@@ -3,7 +3,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { notify } from '../../components/notify';
 import { PushedScreen } from '../../components/Screen';
-import { SheetCeiling } from '../../components/Sheet';
+import { SheetTopInsetContext } from '../../components/Sheet';
 import { useAppStore } from '../../hooks/useStore';
 import { enterSong } from '../../store/actions/words';
 import { Lyrics } from './lyrics/Lyrics';
@@ -34,7 +34,7 @@ export function SongReader({ song }: { song: SongDetail }) {
 
   const more = { glyph: Ellipsis, label: '더보기', onPress: () => setMenuOpen(true) };
   return (
-    <SheetCeiling value={video.isOpen ? playerFrame.bottom : 0}>
+    <SheetTopInsetContext value={video.isOpen ? playerFrame.bottom : 0}>
       <PushedScreen japanese title={song.title} actions={[more]}>
         {song.videoId !== null && <VideoPanel videoId={song.videoId} video={video} />}
         <Lyrics
@@ -56,6 +56,6 @@ export function SongReader({ song }: { song: SongDetail }) {
         {isMenuOpen && <SongMenu song={song} onClose={() => setMenuOpen(false)} />}
         {prompt}
       </PushedScreen>
-    </SheetCeiling>
+    </SheetTopInsetContext>
   );
 }
