@@ -187,6 +187,16 @@ test('wordbooks, calendar and settings', async ({ phone, page, songs, startStudi
   await shot('daily-goal-error');
 });
 
+test('a screen that throws', async ({ phone, page, songs: [song], shot }) => {
+  const malformedSong = { ...song, karaoke: null };
+  await page.route(`**/v1/songs/${song.id}`, route => route.fulfill({ json: malformedSong }));
+  await phone.start();
+  await phone.search(song.title);
+  await phone.tap(new RegExp(`^${song.title}`));
+  await phone.sees('문제가 생겼어요');
+  await shot('crash');
+});
+
 test('karaoke', async ({ phone, page, startStudied, shot }) => {
   await startStudied();
   await phone.tab('노래방 신곡');
