@@ -37,7 +37,7 @@ const dark: Palette = {
   'action-pressed': '#6FCB9B',
   'action-tint': '#10301F',
   'action-label': '#1A1A1A',
-  header: '#10301F',
+  header: '#14452D',
   'header-label': '#F2F2F4',
   reward: '#FFCE00',
   'reward-label': '#1A1A1A',

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -13,7 +13,11 @@ interface Props {
 
 export function EmptyState({ glyph, title, hint, action, isError }: Props) {
   return (
-    <View className="grow items-center justify-center px-8 py-8">
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName="grow items-center justify-center p-8"
+    >
       <View
         className={`size-16 items-center justify-center rounded-full ${isError ? 'bg-danger-tint' : 'bg-quiet'}`}
       >
@@ -28,6 +32,6 @@ export function EmptyState({ glyph, title, hint, action, isError }: Props) {
         </Text>
       )}
       {action && <Button look="tinted" {...action} className="mt-5 min-w-40" />}
-    </View>
+    </ScrollView>
   );
 }

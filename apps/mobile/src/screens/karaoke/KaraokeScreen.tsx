@@ -75,8 +75,10 @@ export function KaraokeScreen() {
       <View className="px-4">
         <Choice look="segments" label="기간" options={SPANS} value={span} onChange={setSpan} />
       </View>
-      <View className="flex-row flex-wrap items-center justify-between py-1.5 pr-4">
-        <Stepper {...steps} onStep={setDate} />
+      <View className="flex-row flex-wrap items-center justify-between px-4 py-1.5">
+        <View className="-ml-4 shrink">
+          <Stepper {...steps} onStep={setDate} />
+        </View>
         <Choice
           look="pills"
           label="노래방"

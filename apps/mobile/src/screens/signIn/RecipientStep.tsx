@@ -70,7 +70,7 @@ export function RecipientStep({ recipient, onChange, onSent }: Props) {
           한소절
         </Text>
         <Text role="heading" variant="headline">
-          좋아하는 노래 한 소절로{'\n'}일본어를 배워요
+          좋아하는 노래 한&nbsp;소절로{'\n'}일본어를 배워요
         </Text>
       </View>
       <Field
