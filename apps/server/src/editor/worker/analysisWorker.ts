@@ -1,75 +1,26 @@
-import { pathToFileURL } from 'node:url';
-import { Refusal } from '@hansojeol/study';
-import { Tinypool } from 'tinypool';
+import { createProcessPool, type ProcessPool, type WorkerEntry } from '../../workers/processPool';
 import type { Analysis } from '../analysis';
-import type { Order, Outcome } from './main';
 import type { Tasks } from './tasks';
 
-type ResultOf<Name extends keyof Tasks> =
-  ReturnType<Tasks[Name]> extends Promise<infer Result> ? Result : never;
+export type AnalysisWorker = Analysis & ProcessPool<Tasks>;
 
-export interface AnalysisWorker extends Analysis {
-  run<Name extends keyof Tasks>(
-    name: Name,
-    ...input: Parameters<Tasks[Name]>
-  ): Promise<ResultOf<Name>>;
-  /** Ends the process, if one is running. The next task starts another. */
-  stop(): Promise<void>;
-}
-
-export interface WorkerOptions {
-  /** The path of `worker/main`, and the flags that Node needs to run it. */
-  file: string;
-  execArgv?: string[];
+interface WorkerOptions extends WorkerEntry {
   idleMs?: number;
 }
 
-const IDLE_MS = 15 * 60_000;
-const LONGEST_TASK_MS = 120_000;
-
 /** The analyser in a child process, which starts on first use and ends when it is left idle. */
-export function analysisWorker(options: WorkerOptions): AnalysisWorker {
-  let current: Tinypool | undefined;
-
-  async function discard(pool = current) {
-    if (pool !== current) return;
-    current = undefined;
-    await pool?.destroy();
-  }
-
-  function start() {
-    const pool: Tinypool = new Tinypool({
-      runtime: 'child_process',
-      filename: pathToFileURL(options.file).href,
-      execArgv: options.execArgv ?? [],
-      serialization: 'advanced',
-      minThreads: 0,
-      maxThreads: 1,
-      idleTimeout: options.idleMs ?? IDLE_MS,
-    });
-    return pool.on('error', () => discard(pool));
-  }
-
-  async function run<Name extends keyof Tasks>(
-    name: Name,
-    ...input: Parameters<Tasks[Name]>
-  ): Promise<ResultOf<Name>> {
-    const pool = (current ??= start());
-    const outcome: Outcome<ResultOf<Name>> = await pool
-      .run({ name, input } satisfies Order, { signal: AbortSignal.timeout(LONGEST_TASK_MS) })
-      .catch(async (cause: unknown) => {
-        // Tasks queued behind a crash would otherwise wait for ever.
-        await discard(pool);
-        throw new Refusal('unavailable', '분석기가 멈췄으니 다시 시도해 주세요.', { cause });
-      });
-    if ('error' in outcome) throw new Refusal(outcome.error.code, outcome.error.message);
-    return outcome.result;
-  }
-
+export function analysisWorker({ idleMs = 15 * 60_000, ...entry }: WorkerOptions): AnalysisWorker {
+  const pool = createProcessPool<Tasks>({
+    ...entry,
+    minProcesses: 0,
+    maxProcesses: 1,
+    idleTimeoutMs: idleMs,
+    taskTimeoutMs: 120_000,
+    failureMessage: '분석기가 멈췄으니 다시 시도해 주세요.',
+  });
   return {
-    run,
-    analyse: (...input) => run('analyse', ...input),
-    readingsOf: names => run('readingsOf', names),
-    stop: () => discard(),
+    ...pool,
+    analyse: (...input) => pool.run('analyse', ...input),
+    readingsOf: names => pool.run('readingsOf', names),
   };
 }

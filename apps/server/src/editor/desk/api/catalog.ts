@@ -12,13 +12,14 @@ import { idParam, queryString, uploadOf, type AtDesk } from './guards';
 const search = queryString(field.exactly({ q: querySchema }));
 const versionSchema = field.exactly({ version: field.whole(1, 2 ** 31 - 1) });
 
-export const catalogApi = ({ db }: Services) =>
+export const catalogApi = ({ db, imageWorkers }: Services) =>
   new Hono<AtDesk>()
     .get('/search', search, async c => c.json(await searchSongs(db, c.req.valid('query').q)))
     .get('/artists', search, async c => c.json(await artistsLike(db, c.req.valid('query').q)))
-    .post('/artwork', atMostBytes(MAX_UPLOAD_BYTES.artwork), async c =>
-      c.json({ id: await saveArtwork(db, await uploadOf(c)) }),
-    )
+    .post('/artwork', atMostBytes(MAX_UPLOAD_BYTES.artwork), async c => {
+      const encode = (image: Uint8Array) => imageWorkers.run('encodeArtwork', image);
+      return c.json({ id: await saveArtwork(db, await uploadOf(c), encode) });
+    })
     .get('/songs', async c => c.json(await recentlyPublished(db)))
     .get('/songs/:id', idParam, async c =>
       c.json(await songWithHistory(db, c.req.valid('param').id)),
