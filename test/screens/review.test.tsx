@@ -39,6 +39,16 @@ test('an undone grade is never synced', async () => {
   expect(getSyncedEvents('review')).toMatchObject([{ lemma: '夢', grade: 'again' }]);
 });
 
+test('the grades of one review are synced in one request', async () => {
+  const { backend } = await startReview();
+  const sync = jest.spyOn(backend, 'sync');
+  await gradeCard('알아요');
+  await gradeCard('알아요');
+  await waitForSync();
+  const batchSizes = sync.mock.calls.map(([, request]) => request.events.length);
+  expect(batchSizes).toEqual([2]);
+});
+
 test('a synced grade cannot be undone', async () => {
   await startReview();
   await gradeCard('쉬워요');

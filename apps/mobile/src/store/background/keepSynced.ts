@@ -2,25 +2,33 @@ import { debounce, noop } from 'es-toolkit/function';
 import { syncNow } from '../actions/sync';
 import { selectSetListOrder } from '../selectors/setList';
 import { holdReleased } from '../slices/study';
-import type { AppStore } from '../store';
-import { hasEventsToSend } from '../sync/exchange';
+import type { AppStore, RootState } from '../store';
 import { refreshSongs } from '../sync/refreshSongs';
 import { nextSignature } from '../sync/uploadSignature';
 import { stopAll, watch, type Stop } from './watch';
 
 const UNDO_WINDOW_MS = 10_000;
-const GATHER_MS = 400;
+const DEBOUNCE_MS = 400;
 const RETRY_MS = { first: 2000, longest: 120_000 };
+
+const REVIEW_BATCH_SIZE = 25;
+
+/** During a review the latest grade is always held, so the earlier ones wait for a full batch. */
+function shouldSync(state: RootState) {
+  const { held, outbox } = state.study;
+  if (held) return outbox.size > REVIEW_BATCH_SIZE;
+  return outbox.size > 0 || nextSignature(state) !== undefined;
+}
 
 /** Decides when to sync: after a change, on connecting or returning, and again after a failure. */
 export function keepSynced(store: AppStore): Stop {
   const { dispatch, getState } = store;
   const sync = () => void (getState().status.isOnline && dispatch(syncNow()));
   const release = () => dispatch(holdReleased());
-  const syncSoon = debounce(sync, GATHER_MS);
+  const syncSoon = debounce(sync, DEBOUNCE_MS);
   const releaseLater = debounce(release, UNDO_WINDOW_MS);
   // A failure here changes nothing, and the next connection tries again.
-  const refreshSoon = debounce(() => dispatch(refreshSongs()).catch(noop), GATHER_MS);
+  const refreshSoon = debounce(() => dispatch(refreshSongs()).catch(noop), DEBOUNCE_MS);
 
   let failures = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
@@ -57,7 +65,7 @@ export function keepSynced(store: AppStore): Stop {
     watch(
       store,
       ({ study, cards }) => [study.outbox, study.held, cards.signatures],
-      state => (hasEventsToSend(state) || nextSignature(state)) && syncSoon(),
+      state => shouldSync(state) && syncSoon(),
     ),
     syncSoon.cancel,
     releaseLater.cancel,
