@@ -10,14 +10,27 @@ interface SheetRegistry {
 
 export const SheetRegistryContext = createContext<SheetRegistry | null>(null);
 
+/** Counts the changes of `isOpen` from true to false. */
+function useCloseCount(isOpen: boolean) {
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  const [closeCount, setCloseCount] = useState(0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (!isOpen) setCloseCount(closeCount + 1);
+  }
+  return closeCount;
+}
+
 /**
- * Shows the latest registered `Sheet` above `children`. Mounting a bottom sheet takes longer than
- * a tap may, so one stays mounted and only its content changes.
+ * Shows the latest registered `Sheet` above `children`. Mounting a bottom sheet is slow, so the
+ * next one is mounted in advance: in a deferred render, at start-up and after each close.
  */
 export function SheetHost({ children }: { children: ReactNode }) {
   const [sheetsById, setSheetsById] = useState<Record<string, SheetContent>>({});
   const topSheet = Object.values(sheetsById).at(-1);
-  const isPastFirstRender = useDeferredValue(true, false);
+  const isOpen = topSheet !== undefined;
+  const closeCount = useCloseCount(isOpen);
+  const shouldPremount = useDeferredValue(closeCount, -1) === closeCount;
 
   const registry = useMemo<SheetRegistry>(
     () => ({
@@ -31,12 +44,12 @@ export function SheetHost({ children }: { children: ReactNode }) {
     <SheetRegistryContext value={registry}>
       <View
         collapsable={false}
-        importantForAccessibility={topSheet ? 'no-hide-descendants' : 'auto'}
+        importantForAccessibility={isOpen ? 'no-hide-descendants' : 'auto'}
         className="flex-1"
       >
         {children}
       </View>
-      {isPastFirstRender && <SheetView content={topSheet} />}
+      {(isOpen || shouldPremount) && <SheetView key={closeCount} content={topSheet} />}
     </SheetRegistryContext>
   );
 }

@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,17 +50,11 @@ function Dialog({ title, hidesTitle, onClose, children }: SheetContent) {
   );
 }
 
-/** Without `content`, the sheet is closed, invisible and ignores touches. */
+/** A BottomSheet stays off screen until it has measured its content, and then slides in. */
 export function SheetView({ content }: { content?: SheetContent }) {
-  const bottomSheet = useRef<BottomSheet>(null);
   const safeArea = useSafeAreaInsets();
   const isOpen = content !== undefined;
   const topInset = content?.topInset ?? 0;
-
-  // Changing `index` to 0 opens a BottomSheet, but changing it to -1 does not close it.
-  useLayoutEffect(() => {
-    if (!isOpen) bottomSheet.current?.close({ duration: 0 });
-  }, [isOpen]);
 
   const renderBackdrop = useCallback(
     ({ style, ...props }: BottomSheetBackdropProps) => (
@@ -86,9 +80,6 @@ export function SheetView({ content }: { content?: SheetContent }) {
       style={{ opacity: isOpen ? 1 : 0 }}
     >
       <BottomSheet
-        ref={bottomSheet}
-        index={isOpen ? 0 : -1}
-        animateOnMount={false}
         enablePanDownToClose
         topInset={topInset || safeArea.top + MIN_TOP_MARGIN}
         animationConfigs={SLIDE_ANIMATION}
@@ -101,7 +92,11 @@ export function SheetView({ content }: { content?: SheetContent }) {
         accessibilityLabel={null}
         onClose={content?.onClose}
       >
-        <BottomSheetScrollView>{content && <Dialog {...content} />}</BottomSheetScrollView>
+        {content && (
+          <BottomSheetScrollView>
+            <Dialog {...content} />
+          </BottomSheetScrollView>
+        )}
       </BottomSheet>
     </View>
   );
