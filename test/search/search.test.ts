@@ -108,6 +108,10 @@ test.each(['하나비 요후카시', '요후카시하나비', 'yofukashi 花火'
   },
 );
 
+test('an unspaced query is split before a long romaji title', async () => {
+  expect(await titlesFor('mihongasshoudanyorunikakureruneko')).toEqual(['夜に隠れる猫']);
+});
+
 test('among hundreds of matches the exact one leads, then the one with an analysis', async () => {
   await publish({ title: '星の道 その299', artist: '大勢楽団' });
   const titles = await titlesFor('星');

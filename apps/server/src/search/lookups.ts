@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { memoize, range } from 'es-toolkit';
 import { orderProbes, probeFor, SIDES, type Extent, type Probe, type Side } from './grams';
 import type { Keys, SongKeys } from './keys';
 import { parseQuery, type Form, type Query } from './query';
@@ -43,7 +43,7 @@ const probesOf = ({ forms }: Query, side: Side, extent: Extent) =>
     .map(form => probeFor(side, extent, form.key));
 
 /** The query is a title, an artist, a tie-in or a number, or part of one. */
-export function asOneName(text: string): Lookup {
+export function createOneNameLookup(text: string): Lookup {
   const query = parseQuery(text);
   return {
     probes: EXTENTS.flatMap(extent =>
@@ -54,36 +54,42 @@ export function asOneName(text: string): Lookup {
   };
 }
 
-const MOST_CUTS = 30;
+const MAX_SPLITS = 30;
+/** Enough characters for the gram that starts a name, in any script. */
+const START_LENGTH = 12;
 
 /** The query is a title with its artist or tie-in, in either order. */
-export function asTwoNames(text: string): Lookup {
+export function createTwoNameLookup(text: string): Lookup {
   const isSpaced = /\s/.test(text);
   const pieces = isSpaced ? text.split(/(?<=\s)(?=\S)/) : [...text];
-  const cuts = range(1, Math.min(pieces.length, MOST_CUTS)).map(cut => ({
-    first: parseQuery(pieces.slice(0, cut).join('')),
-    second: parseQuery(pieces.slice(cut).join('')),
+  const splits = range(1, Math.min(pieces.length, MAX_SPLITS)).map(index => ({
+    first: pieces.slice(0, index).join(''),
+    second: pieces.slice(index).join(''),
   }));
+  const parseName = memoize(parseQuery);
+
   // With no space to show where the second name starts, the first must be complete.
-  const probesWith = (firstSide: Side, secondSide: Side) =>
-    cuts.flatMap(({ first, second }) => {
-      const seconds = probesOf(second, secondSide, isSpaced ? 'part' : 'start');
-      const firsts = probesOf(first, firstSide, isSpaced ? 'part' : 'whole');
-      return firsts.flatMap(probe =>
-        seconds.map(other => [...probe, ...(isSpaced ? other : other.slice(0, 1))]),
-      );
+  const buildProbes = (firstSide: Side, secondSide: Side) =>
+    splits.flatMap(({ first, second }) => {
+      const firstProbes = probesOf(parseName(first), firstSide, isSpaced ? 'part' : 'whole');
+      const secondProbes = isSpaced
+        ? probesOf(parseName(second), secondSide, 'part')
+        : probesOf(parseName(second.slice(0, START_LENGTH)), secondSide, 'start').map(probe =>
+            probe.slice(0, 1),
+          );
+      return firstProbes.flatMap(probe => secondProbes.map(other => [...probe, ...other]));
     });
-  const probes = [...probesWith('title', 'rest'), ...probesWith('rest', 'title')];
-  const rankAs = (keys: SongKeys, title: Query, rest: Query) =>
-    rankIn(keys.title, title) + rankInRest(keys, rest);
+  const probes = [...buildProbes('title', 'rest'), ...buildProbes('rest', 'title')];
+  const rankPair = (keys: SongKeys, title: string, rest: string) =>
+    rankIn(keys.title, parseName(title)) + rankInRest(keys, parseName(rest));
   return {
-    probes: isSpaced && cuts.length <= 2 ? orderProbes(probes) : probes,
+    probes: isSpaced && splits.length <= 2 ? orderProbes(probes) : probes,
     mostSongs: SHORTLIST_SIZE,
     rank: keys =>
       Math.min(
-        ...cuts.flatMap(({ first, second }) => [
-          rankAs(keys, first, second),
-          rankAs(keys, second, first),
+        ...splits.flatMap(({ first, second }) => [
+          rankPair(keys, first, second),
+          rankPair(keys, second, first),
         ]),
       ),
   };

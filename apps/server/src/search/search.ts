@@ -4,8 +4,8 @@ import { sortBy } from 'es-toolkit';
 import { songColumns } from '../catalog/songs';
 import { artists, songs } from '../catalog/tables';
 import type { Database } from '../database/connect';
-import { asOneName, asTwoNames, SHORTLIST_SIZE } from './lookups';
-import { asNearMiss } from './nearMiss';
+import { createOneNameLookup, createTwoNameLookup, SHORTLIST_SIZE } from './lookups';
+import { createNearMissLookup } from './nearMiss';
 import { searchEntries } from './tables';
 
 const MOST_RESULTS = 30;
@@ -54,8 +54,8 @@ export async function searchSongs(db: Database, query: string): Promise<Song[]> 
   const statements = prepared.get(db) ?? prepare(db);
   prepared.set(db, statements);
 
-  for (const take of [asOneName, asTwoNames, asNearMiss]) {
-    const lookup = take(query);
+  for (const createLookup of [createOneNameLookup, createTwoNameLookup, createNearMissLookup]) {
+    const lookup = createLookup(query);
     if (!lookup?.probes.length) continue;
     const { probes, mostSongs, rank } = lookup;
     const literals = new Set(probes.map(probe => `{${probe.join()}}`));
