@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { getDefaultConfig, mergeConfig } from '@react-native/metro-config';
 import Metro from 'metro';
 
-export const REPOSITORY = join(import.meta.dirname, '../..');
+const REPOSITORY = join(import.meta.dirname, '../..');
 export const MOBILE = join(REPOSITORY, 'apps/mobile');
 const ENTRY = 'dev/preview/page/main';
 

@@ -15,7 +15,7 @@ export const word = (surface, reading, meaningKo, jlpt = 'N5', more = {}) => ({
   ...more,
 });
 
-export const particle = (surface, meaningKo) =>
+const particle = (surface, meaningKo) =>
   word(surface, surface, meaningKo, 'N5', { isParticle: true });
 
 export function line(words, translationKo = '', startMs = null) {

@@ -11,7 +11,7 @@ export interface Today {
 const PLAUSIBLE_DAYS_AHEAD = 2;
 
 /** When each word is next asked: today if it is overdue, and never while it is suspended. */
-export function nextReviewDate(today: Today): (item: ReviewItem) => LocalDate | null {
+function nextReviewDate(today: Today): (item: ReviewItem) => LocalDate | null {
   const horizon = addDays(today.date, PLAUSIBLE_DAYS_AHEAD);
   return ({ state, dueDate, scheduledOn }) => {
     if (state === 'suspended') return null;

@@ -26,7 +26,7 @@ export const isMarkedIn = (word: Word | undefined, songId: string) =>
 
 export const isMarked = (word: Word) => Object.values(word.links).some(link => link.value);
 
-export const isStopped = (tables: Pick<Tables, 'study'>, songId: string) =>
+const isStopped = (tables: Pick<Tables, 'study'>, songId: string) =>
   tables.study.get(songId)?.status.value === 'stopped';
 
 function linksOf(word: Word) {

@@ -2,7 +2,7 @@ import { boolean, number, string, type InferType } from 'yup';
 import { isTimeZone } from '../dates';
 import { text } from '../wire/fields';
 
-export const DAILY_GOAL = { min: 1, max: 200 };
+const DAILY_GOAL = { min: 1, max: 200 };
 
 const BAD_GOAL = `${DAILY_GOAL.min}부터 ${DAILY_GOAL.max} 사이의 숫자를 입력해 주세요.`;
 const BAD_TIME = '알림 시간을 다시 골라 주세요.';
