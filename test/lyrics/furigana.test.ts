@@ -1,4 +1,4 @@
-import { furiganaOf } from '@hansojeol/lyrics/furigana';
+import { alignFurigana } from '@hansojeol/lyrics/furigana';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -20,7 +20,7 @@ test.each([
   ['歌う', 'さけぶ', '歌う[さけぶ]'],
   ['キミ', 'きみ', 'キミ'],
 ])('%s read %s is %s', (surface, reading, expected) => {
-  const segments = furiganaOf(surface, reading).map(({ ruby, rt }) =>
+  const segments = alignFurigana(surface, reading).map(({ ruby, rt }) =>
     rt ? `${ruby}[${rt}]` : ruby,
   );
   expect(segments.join(' ')).toBe(expected);

@@ -1,4 +1,4 @@
-import { hangulLine, kanaToHangul } from '@hansojeol/lyrics/hangul';
+import { transcribeLine, kanaToHangul } from '@hansojeol/lyrics/hangul';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -67,5 +67,5 @@ test.each([
   ['走れ(はしれ)', '走れ:はしれ はしれ', '하시레 (하시레)'],
   ['Hold me tight', '', 'Hold me tight'],
 ])('%s is sung as written by fans', (text, tokens, hangul) => {
-  expect(hangulLine(text, tokensOf(text, tokens))).toBe(hangul);
+  expect(transcribeLine(text, tokensOf(text, tokens))).toBe(hangul);
 });

@@ -4,7 +4,8 @@ import { hasKanji, toHiragana } from '@hansojeol/lyrics/japanese';
 import { createLexicon, lookUp, readShippedEntries, spellingsOf } from '@hansojeol/lyrics/lexicon';
 import { describe, expect, test } from 'vitest';
 
-const [entries, dictionary] = await Promise.all([readShippedEntries(), loadDictionary()]);
+const entries = await readShippedEntries();
+const dictionary = loadDictionary();
 
 const ENDINGS = {
   godan: /[うくぐすつぬぶむる]$/,

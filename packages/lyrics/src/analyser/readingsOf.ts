@@ -1,8 +1,8 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { hasKanji } from '../japanese';
-import { readLine, type Resources } from './analyseLine';
+import { readLines, type Resources } from './analyseLines';
 import { GAP, type Piece } from './morpheme';
-import { soundOf } from './tokens/toToken';
+import { getSound } from './tokens/toToken';
 
 const MOST_READINGS = 4;
 /** Dearer than this, a reading is known only to JMdict, and as a rare one. */
@@ -10,11 +10,13 @@ const RARE = 13_000;
 
 /** The likeliest reading, then those that differ from it in one word. */
 export function readingsOf(source: string, resources: Resources): string[] {
-  const { line, pieces } = readLine(source, resources);
+  const [state] = readLines([source], resources);
+  if (!state) return [];
+  const { line, pieces } = state;
   const sounds = pieces.map(piece =>
     piece.morpheme.tag === GAP
       ? source.slice(line.starts[piece.start], line.ends[piece.end - 1])
-      : soundOf(piece, line.text),
+      : getSound(piece, line.text),
   );
   const isOpen = ({ morpheme, readBy }: Piece) =>
     readBy !== 'author' && hasKanji(morpheme.spelling);

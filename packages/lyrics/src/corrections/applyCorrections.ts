@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { AnalysedLine, AnalysedToken } from '../analyser/types';
-import { furiganaOf } from '../furigana';
-import { hasKanji, scriptOf, toHiragana, withoutBracketedKana } from '../japanese';
+import { alignFurigana } from '../furigana';
+import { hasKanji, getScript, toHiragana, withoutBracketedKana } from '../japanese';
 import { withHangul } from './forLearners';
 import type { Correction } from './schema';
 
@@ -19,7 +19,7 @@ function joined(pieces: AnalysedToken[], surface: string, charStart: number): An
     lemmaReading: reading,
     meaningKo: '',
     jlpt: 'none',
-    script: scriptOf(lemma),
+    script: getScript(lemma),
     charStart,
     charEnd: charStart + surface.length,
     isParticle: false,
@@ -51,7 +51,7 @@ function corrected({ doubt, ...analysed }: AnalysedToken, correction: Correction
     meaningKo: tidy(correction.meaningKo) ?? token.meaningKo,
     jlpt: correction.jlpt ?? token.jlpt,
     isParticle: token.isParticle && headword === token.lemma,
-    furigana: furiganaOf(token.surface, sung),
+    furigana: alignFurigana(token.surface, sung),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { LyricLine } from '@hansojeol/study';
 import { sumBy } from 'es-toolkit';
 import type { AnalysedLine } from '../analyser/types';
-import { hangulLine } from '../hangul';
+import { transcribeLine } from '../hangul';
 import { BRACKETED_KANA, bracketedKanaIn, withoutBracketedKana } from '../japanese';
 
 type Words = Pick<AnalysedLine, 'text' | 'tokens'>;
@@ -34,7 +34,7 @@ function withoutInlineReadings({ text, tokens }: Words): Words {
 /** Adds the pronunciation, in which an author's reading is sung once. */
 export function withHangul(line: Omit<AnalysedLine, 'hangul'>): AnalysedLine {
   const sung = withoutInlineReadings(line);
-  return { ...line, hangul: hangulLine(sung.text, sung.tokens) };
+  return { ...line, hangul: transcribeLine(sung.text, sung.tokens) };
 }
 
 /** The line as published: no doubts, and authors' readings as furigana only. */

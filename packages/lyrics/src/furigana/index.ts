@@ -1,3 +1,4 @@
 export { cutsOf } from './cutsOf';
-export { furiganaOf } from './furiganaOf';
-export { preloadKanjiReadings, readingsOfKanji, splitByKanji } from './splitByKanji';
+export { alignFurigana } from './alignFurigana';
+export { getKanjiReadings, loadKanjiIndex } from './kanjiIndex';
+export { splitByKanji } from './splitByKanji';

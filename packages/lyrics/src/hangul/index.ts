@@ -1,2 +1,2 @@
-export { hangulLine } from './hangulLine';
+export { transcribeLine } from './transcribeLine';
 export { kanaToHangul } from './kanaToHangul';

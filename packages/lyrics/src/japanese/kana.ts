@@ -1,14 +1,16 @@
+import { isKatakanaUnit } from './script';
+
 const KATAKANA_OFFSET = 0x60;
 
 /** Letter for letter, so offsets hold and ー stays ー. */
 export function toHiragana(text: string): string {
-  if (!/[ァ-ヴ]/.test(text)) return text;
   let folded = '';
-  for (const letter of text) {
-    const isKatakana = letter >= 'ァ' && letter <= 'ヴ';
-    folded += isKatakana ? String.fromCharCode(letter.charCodeAt(0) - KATAKANA_OFFSET) : letter;
+  for (let index = 0; index < text.length; index++) {
+    const unit = text.charCodeAt(index);
+    if (isKatakanaUnit(unit))
+      folded += text.slice(folded.length, index) + String.fromCharCode(unit - KATAKANA_OFFSET);
   }
-  return folded;
+  return folded ? folded + text.slice(folded.length) : text;
 }
 
 const ROWS = {

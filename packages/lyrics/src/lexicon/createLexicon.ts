@@ -1,4 +1,5 @@
 import type { Dictionary } from '../dictionary';
+import { createTrie, findNode, getValue, hasPrefix, insertKey, setValue } from '../dictionary/trie';
 import { hasKanji, kanjiIn, toHiragana, withModernKanji } from '../japanese';
 import { isAffix, isGrammar, spellingsOf, type LexiconEntry } from './entry';
 
@@ -14,56 +15,57 @@ export interface Lexicon {
   respelled(spelling: string, reading: string): LexiconEntry[];
 }
 
-/** What is spelled or read exactly like one prefix. Most prefixes are neither. */
-interface Slot {
-  spelled: LexiconEntry[];
-  read: LexiconEntry[];
-}
+const NO_ENTRIES: LexiconEntry[] = [];
 
-const EMPTY: Slot = { spelled: [], read: [] };
-
-function indexByPrefix(entries: LexiconEntry[]): Map<string, Slot> {
-  const index = new Map<string, Slot>();
-  function addEntry(key: string, list: keyof Slot, entry: LexiconEntry) {
-    const existing = index.get(key);
-    const slot =
-      existing && existing !== EMPTY ? existing : { spelled: EMPTY.spelled, read: EMPTY.read };
-    const listed = slot[list];
-    if (!listed.includes(entry)) slot[list] = listed.length ? [...listed, entry] : [entry];
-    if (slot !== existing) index.set(key, slot);
-    if (existing) return;
-    for (let prefix = key.slice(0, -1); prefix && !index.has(prefix); prefix = prefix.slice(0, -1))
-      index.set(prefix, EMPTY);
+function indexEntries(entries: LexiconEntry[]) {
+  const trie = createTrie();
+  // A key's value is its index in both arrays. Index 0 stands for every key without entries.
+  const bySpelling = [NO_ENTRIES];
+  const byReading = [NO_ENTRIES];
+  function addEntry(lists: LexiconEntry[][], key: string, entry: LexiconEntry) {
+    const node = insertKey(trie, key);
+    if (!getValue(trie, node)) {
+      setValue(trie, node, lists.length);
+      bySpelling.push(NO_ENTRIES);
+      byReading.push(NO_ENTRIES);
+    }
+    const index = getValue(trie, node);
+    const list = lists[index] ?? NO_ENTRIES;
+    if (!list.includes(entry)) lists[index] = list.length ? list.concat([entry]) : [entry];
   }
   for (const entry of entries) {
-    addEntry(entry.reading, 'read', entry);
+    addEntry(byReading, entry.reading, entry);
     for (const spelling of spellingsOf(entry))
-      addEntry(withModernKanji(spelling), 'spelled', entry);
+      addEntry(bySpelling, withModernKanji(spelling), entry);
   }
-  return index;
+  return { trie, bySpelling, byReading };
 }
 
 export function createLexicon(entries: LexiconEntry[], dictionary: Dictionary): Lexicon {
-  const index = indexByPrefix(entries);
-  const read = (reading: string) => (index.get(reading) ?? EMPTY).read;
-  const wordIds = (spelling: string, reading: string) =>
-    dictionary.spelled(spelling).flatMap(word => (word.reading === reading ? word.id : []));
+  const { trie, bySpelling, byReading } = indexEntries(entries);
+  const findEntries = (lists: LexiconEntry[][], key: string) =>
+    lists[getValue(trie, findNode(trie, key))] ?? NO_ENTRIES;
+  const read = (reading: string) => findEntries(byReading, reading);
+
+  /** Other okurigana (終る), kana for a kanji (夕やけ), or another kanji in JMdict (泪). */
+  function findRespelled(spelling: string, reading: string): LexiconEntry[] {
+    const homophones = read(reading);
+    if (!homophones.length) return [];
+    const allKanji = kanjiIn(spelling);
+    const variants = dictionary.listVariants(spelling, reading).filter(hasKanji);
+    return homophones.filter(entry =>
+      spellingsOf(entry).some(
+        listed => allKanji.every(kanji => listed.includes(kanji)) || variants.includes(listed),
+      ),
+    );
+  }
 
   return {
     id: Symbol(),
-    spelled: spelling => (index.get(spelling) ?? EMPTY).spelled,
-    hasPrefix: prefix => index.has(prefix),
+    spelled: spelling => findEntries(bySpelling, spelling),
+    hasPrefix: prefix => hasPrefix(trie, prefix),
     read,
-    respelled(spelling, reading) {
-      const homophones = read(reading);
-      if (!homophones.length) return [];
-      const ids = wordIds(spelling, reading);
-      // Other okurigana (終る), kana for a kanji (夕やけ), or another kanji in JMdict (泪).
-      const isSameWord = (listed: string) =>
-        kanjiIn(spelling).every(kanji => listed.includes(kanji)) ||
-        (hasKanji(listed) && wordIds(listed, reading).some(id => ids.includes(id)));
-      return homophones.filter(entry => spellingsOf(entry).some(isSameWord));
-    },
+    respelled: findRespelled,
   };
 }
 

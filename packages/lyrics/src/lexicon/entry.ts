@@ -39,12 +39,19 @@ export interface LexiconEntry {
 
 export const spellingsOf = (entry: LexiconEntry) => [entry.lemma, ...entry.variants];
 
+export const hasSpelling = (entry: LexiconEntry, spelling: string) =>
+  entry.lemma === spelling || entry.variants.includes(spelling);
+
 export const isVerb = (pos: PartOfSpeech) =>
   pos === 'godan' || pos === 'ichidan' || pos === 'irregular-verb';
 
 export const inflects = (pos: PartOfSpeech) => isVerb(pos) || pos === 'i-adjective';
 
-export const isGrammar = (pos: PartOfSpeech) => pos === 'auxiliary' || pos.endsWith('particle');
+export const isGrammar = (pos: PartOfSpeech) =>
+  pos === 'particle' ||
+  pos === 'conjunctive-particle' ||
+  pos === 'final-particle' ||
+  pos === 'auxiliary';
 
 export const isAffix = (pos: PartOfSpeech) =>
   pos === 'prefix' || pos === 'suffix' || pos === 'counter';

@@ -60,32 +60,35 @@ function unlikeliness(entry: LexiconEntry, { spelling, pos }: Query): number {
   );
 }
 
-function best(entries: LexiconEntry[], query: Query, forms: string[]): Match | undefined {
-  const [entry, ...others] = entries.sort(
-    (a, b) => unlikeliness(a, query) - unlikeliness(b, query),
-  );
-  return entry && { entry, others, forms };
+function selectMatch(entries: LexiconEntry[], query: Query, forms: string[]): Match | undefined {
+  if (entries.length > 1) entries.sort((a, b) => unlikeliness(a, query) - unlikeliness(b, query));
+  const entry = entries[0];
+  return entry && { entry, others: entries.slice(1), forms };
 }
 
-function derived(lexicon: Lexicon, { spelling, reading, pos }: Query): Match | undefined {
+/** Most readings fit no derivation, which one pattern tells faster than all of them in turn. */
+const ANY_SHAPE = new RegExp(DERIVATIONS.map(({ shape }) => shape.source).join('|'));
+
+function findDerived(lexicon: Lexicon, { spelling, reading, pos }: Query): Match | undefined {
+  if (!ANY_SHAPE.test(reading)) return undefined;
   for (const { of, shape, undo, from, form } of DERIVATIONS) {
     if (!pos.some(each => of.includes(each)) || !shape.test(reading)) continue;
     const source = { spelling: undo(spelling), reading: undo(reading), pos: from };
     // Cutting into kanji would turn 未知 into 満つ.
     if (hasKanji(spelling) && !hasKanji(source.spelling)) continue;
     const entries = entriesFor(lexicon, source).filter(entry => from.includes(entry.pos));
-    if (entries.length) return best(entries, source, form ? [form] : []);
+    if (entries.length) return selectMatch(entries, source, form ? [form] : []);
   }
   return undefined;
 }
 
 /** The entry for a word under any of its spellings, or else the entry that it derives from. */
 export function lookUp(lexicon: Lexicon, query: Query): Match | undefined {
-  const direct = best(query.isDerived ? [] : entriesFor(lexicon, query), query, []);
-  if (!direct) return derived(lexicon, query);
+  const direct = selectMatch(query.isDerived ? [] : entriesFor(lexicon, query), query, []);
+  if (!direct) return findDerived(lexicon, query);
   // In kana, いえる is sooner a form of everyday 言う than the far harder 癒える.
   const mayBeForm =
     direct.entry.pos === 'ichidan' && hasKanji(direct.entry.lemma) && !hasKanji(query.spelling);
-  const form = mayBeForm && derived(lexicon, query);
+  const form = mayBeForm && findDerived(lexicon, query);
   return form && difficultyOf(direct.entry) - difficultyOf(form.entry) > 3 ? form : direct;
 }

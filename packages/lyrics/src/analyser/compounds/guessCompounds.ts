@@ -1,4 +1,4 @@
-import { readingsOfKanji } from '../../furigana';
+import { getKanjiReadings } from '../../furigana';
 import { halfVoiced, hasKanji } from '../../japanese';
 import { difficultyOf, isAffix } from '../../lexicon';
 import { matchOf } from '../matchOf';
@@ -14,7 +14,7 @@ const isLoneKanji = (piece?: Piece): piece is Piece =>
 
 /** KANJIDIC lists readings alphabetically, so IPADIC's order says which is usual. */
 function onReadingOf({ morpheme, rivals }: Piece): string | undefined {
-  const { on } = readingsOfKanji(morpheme.spelling);
+  const { on } = getKanjiReadings(morpheme.spelling);
   return (
     [morpheme, ...rivals.map(rival => rival.morpheme)].find(({ reading }) => on.includes(reading))
       ?.reading ?? on[0]

@@ -1,6 +1,6 @@
 import { hasKanji, hasKatakana, toHiragana } from '../../japanese';
 import { isGrammar, lookUp, type Query } from '../../lexicon';
-import { asItStands, tagOf } from '../lattice/wordSource';
+import { addUninflected, getTag } from '../lattice/wordSource';
 import {
   is,
   NOUN,
@@ -57,17 +57,14 @@ const joinPotentialVerb: Join = ({ parts, first, last, lead }, { lexicon }) => {
   });
 };
 
-const asListed: Join = (run, { lexicon }) => {
+const joinListedWord: Join = (run, { lexicon }) => {
   const entry = listedEntry(run, lexicon, 'spelling');
   if (!entry || (run.last.morpheme.form && isBeforeEnding(run))) return undefined;
   const spelling = spellingOf(run.parts);
-  const rivals = lexicon
-    .spelled(spelling)
-    .flatMap(({ reading, pos }) => asItStands(spelling, { reading, pos, cost: 0 }));
-  return {
-    ...spanning(run.parts, uninflected(spelling, entry.reading, tagOf(entry.pos), entry)),
-    rivals,
-  };
+  const piece = spanning(run.parts, uninflected(spelling, entry.reading, getTag(entry.pos), entry));
+  for (const { reading, pos } of lexicon.spelled(spelling))
+    addUninflected(piece.rivals, spelling, { reading, pos, cost: 0 });
+  return piece;
 };
 
 const PARTLY_KANA = /^\p{sc=Han}[ぁ-ゖ]{1,3}$/u;
@@ -125,7 +122,7 @@ export const joinCompounds = joining(/../, (pieces, index, context) => {
     const joined =
       asInflected(run, context) ??
       joinPotentialVerb(run, context) ??
-      asListed(run, context) ??
+      joinListedWord(run, context) ??
       asPartlyKana(run, context) ??
       asDictionaryWord(run, context);
     if (joined) return joined;

@@ -1,6 +1,6 @@
-import { groupBy } from 'es-toolkit';
 import { hasKanji, hasKatakana } from '../../japanese';
 import { difficultyOf, type Lexicon } from '../../lexicon';
+import { combinePatterns } from '../combinePatterns';
 import { matchOf } from '../matchOf';
 import { describe, GAP, type Candidate, type Morpheme } from '../morpheme';
 import { COSTS_IN_SONGS } from '../rules/costs';
@@ -9,6 +9,9 @@ import { createRuleSource } from './ruleSource';
 import type { Source } from './vocabulary';
 
 const isName = ({ tag }: Morpheme) => tag.startsWith('名詞,固有名詞');
+
+const isReadableWord = ({ morpheme }: Candidate) =>
+  !morpheme.tag.startsWith(GAP) && !hasKanji(morpheme.reading);
 
 function getUnlistedCost({ spelling, tag }: Morpheme): number {
   if (tag.includes('固有名詞')) return /^\p{sc=Han}{2,3}$/u.test(spelling) ? 2000 : 7000;
@@ -47,12 +50,8 @@ function rarityCost(morpheme: Morpheme, lexicon: Lexicon): number {
   );
 }
 
-/** Most morphemes match no row. One pattern, factored by first character, tells that quickly. */
-const HAS_COST_IN_SONGS = new RegExp(
-  Object.entries(groupBy(COSTS_IN_SONGS, ([{ source }]) => source.charAt(0)))
-    .map(([first, rows]) => `${first}(?:${rows.map(([{ source }]) => source.slice(1)).join('|')})`)
-    .join('|'),
-);
+/** Most morphemes match no row, which one pattern tells quickly. */
+const HAS_COST_IN_SONGS = combinePatterns(COSTS_IN_SONGS.map(([pattern]) => pattern));
 
 function adjustCost(candidate: Candidate, adjustment: number): Candidate {
   const { morpheme, left, right, surcharge } = candidate;
@@ -61,7 +60,7 @@ function adjustCost(candidate: Candidate, adjustment: number): Candidate {
   const row =
     !surcharge &&
     HAS_COST_IN_SONGS.test(description) &&
-    COSTS_IN_SONGS.find(([pattern]) => pattern.test(description));
+    COSTS_IN_SONGS.find(row => row[0].test(description));
   if (!row) return { morpheme, left, right, cost, surcharge };
   const [, rowCost, exception] = row;
   return exception
@@ -70,19 +69,20 @@ function adjustCost(candidate: Candidate, adjustment: number): Candidate {
 }
 
 /** Where IPADIC has a word of that spelling, its own order of readings stands. */
-function latecomerCost({ spelling, form }: Morpheme, known: Candidate[]): number {
-  const isKnown = known.some(({ morpheme }) => !isName(morpheme) && !morpheme.form === !form);
-  return isKnown && hasKanji(spelling) ? 4000 : 0;
+function getDuplicateCost({ spelling, form }: Morpheme, knownWords: Candidate[]): number {
+  const isKnown = hasKanji(spelling) && knownWords.some(({ morpheme }) => !morpheme.form === !form);
+  return isKnown ? 4000 : 0;
 }
 
 /** IPADIC, repriced for lyrics, with the words and endings that it lacks. */
-export function lyricSource(
+export function createLyricSource(
   ipadic: Ipadic,
   lexicon: Lexicon,
   listed: Source,
   lastResort: Source,
 ): Source {
   const rules = createRuleSource(ipadic);
+  const addedSources = [listed, lastResort, rules];
 
   return {
     hasPrefix: prefix =>
@@ -91,18 +91,16 @@ export function lyricSource(
       rules.hasPrefix(prefix) ||
       lastResort.hasPrefix(prefix),
     spelled(spelling) {
-      const known = ipadic
-        .spelled(spelling)
-        .filter(({ morpheme }) => !morpheme.tag.startsWith(GAP) && !hasKanji(morpheme.reading));
-      const added = [
-        ...listed.spelled(spelling),
-        ...lastResort.spelled(spelling),
-        ...rules.spelled(spelling),
-      ];
-      return [
-        ...known.map(candidate => adjustCost(candidate, rarityCost(candidate.morpheme, lexicon))),
-        ...added.map(candidate => adjustCost(candidate, latecomerCost(candidate.morpheme, known))),
-      ];
+      const known = ipadic.spelled(spelling).filter(isReadableWord);
+      const knownWords = known.filter(({ morpheme }) => !isName(morpheme));
+      const candidates: Candidate[] = [];
+      for (const candidate of known)
+        candidates.push(adjustCost(candidate, rarityCost(candidate.morpheme, lexicon)));
+      for (const source of addedSources) {
+        for (const candidate of source.spelled(spelling))
+          candidates.push(adjustCost(candidate, getDuplicateCost(candidate.morpheme, knownWords)));
+      }
+      return candidates;
     },
   };
 }

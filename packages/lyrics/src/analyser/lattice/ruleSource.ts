@@ -1,8 +1,8 @@
+import { createTrie, hasPrefix, insertKey } from '../../dictionary/trie';
 import { describe, uninflected, type Candidate } from '../morpheme';
 import { CONTRACTIONS } from '../rules/contractions';
 import { EXTRA, EXTRA_ENDINGS, EXTRA_FINAL_PARTICLES } from '../rules/extraEndings';
 import type { Source } from './vocabulary';
-import { prefixesOf } from './wordSource';
 
 function findCandidate(ipadic: Source, descriptionPrefix: string): Candidate {
   const [spelling = ''] = descriptionPrefix.split(' ');
@@ -45,9 +45,10 @@ export function createRuleSource(ipadic: Source): Source {
     });
   }
 
-  const prefixes = prefixesOf([...bySpelling.keys()]);
+  const prefixes = createTrie();
+  for (const spelling of bySpelling.keys()) insertKey(prefixes, spelling);
   return {
-    hasPrefix: prefix => prefixes.has(prefix),
-    spelled: spelling => bySpelling.get(spelling) ?? [],
+    hasPrefix: prefix => hasPrefix(prefixes, prefix),
+    spelled: spelling => (hasPrefix(prefixes, spelling) && bySpelling.get(spelling)) || [],
   };
 }

@@ -1,4 +1,5 @@
-import { minBy } from 'es-toolkit';
+import { NO_NODE, ROOT_NODE } from '../../dictionary/trie';
+import { isCommonKanjiUnit, isHiraganaUnit } from '../../japanese';
 import {
   candidateOf,
   createPiece,
@@ -7,16 +8,18 @@ import {
   type Candidate,
   type Piece,
 } from '../morpheme';
-import { CLASS, type Ipadic } from './ipadic';
+import { CLASS, CLASS_COUNT, type Ipadic } from './ipadic';
 import { OMITTED, listRespellings, type Respelling } from './respellings';
-import { PAUSE, unlistedAt } from './unlisted';
-import type { Prefix, Vocabulary } from './vocabulary';
+import { PAUSE, listUnlisted } from './unlisted';
+import { extendPrefix, getFirstContender, type Vocabulary } from './vocabulary';
 
 /** The cheapest way to read the line up to the end of one candidate. */
 interface Path extends Pick<Candidate, 'morpheme' | 'right' | 'cost'> {
   rivals: Candidate[];
   end: number;
   previous: Path | undefined;
+  /** The path that was added before this one with the same `end`. */
+  sibling: Path | undefined;
 }
 
 const EDGE = uninflected('', '', GAP);
@@ -27,8 +30,11 @@ const LINE_START: Path = {
   end: 0,
   cost: 0,
   previous: undefined,
+  sibling: undefined,
 };
 const LINE_ENDS = PAUSE.map(([kind, cost]) => candidateOf(EDGE, kind, cost));
+
+const OMITTED_UNIT = OMITTED.charCodeAt(0);
 
 /** No neighbour makes up for being this much dearer than the best path to the same place. */
 const BEAM = 11_000;
@@ -36,7 +42,7 @@ const BEAM = 11_000;
 /** A respelled word never bites into a loanword: なドリンク holds no など. */
 const INTO_KATAKANA = /^[ぁ-ゖ]+[ァ-ヴ][ァ-ヴー]+$/;
 
-function piecesOf(last: Path | undefined): Piece[] {
+function listPieces(last: Path | undefined): Piece[] {
   const pieces: Piece[] = [];
   for (let path = last; path?.previous; path = path.previous) {
     const { morpheme, rivals, end, previous } = path;
@@ -45,102 +51,119 @@ function piecesOf(last: Path | undefined): Piece[] {
   return pieces.reverse();
 }
 
-/** The paths that end at each offset of a line, and the cost of the cheapest there. */
+/** Above any path's cost. `Infinity` would make V8 allocate every cost as a heap number. */
+const MAX_COST = 2 ** 29;
+
+/** Per offset of a line, the linked list of the paths that end there and their minimum cost. */
 interface Lattice {
   line: string;
-  endingAt: Path[][];
-  leastAt: number[];
-  connection: Ipadic['connection'];
+  lastPaths: (Path | undefined)[];
+  minCosts: number[];
+  connectionCosts: Int16Array;
 }
 
 function addPath(
-  lattice: Lattice,
-  paths: Path[],
-  candidate: Candidate,
+  { lastPaths, minCosts, connectionCosts }: Lattice,
+  { morpheme, left, right, cost: wordCost }: Candidate,
   rivals: Candidate[],
+  start: number,
   end: number,
   extraCost: number,
 ) {
-  let arrival = Infinity;
+  let arrivalCost = MAX_COST;
   let previous = LINE_START;
-  for (const path of paths) {
-    const through = path.cost + lattice.connection(path.right, candidate.left);
-    if (through < arrival) {
-      arrival = through;
+  for (let path = lastPaths[start]; path; path = path.sibling) {
+    const pathCost = path.cost + (connectionCosts[path.right * CLASS_COUNT + left] ?? 0);
+    // On a tie, the path that was added first wins.
+    if (pathCost <= arrivalCost) {
+      arrivalCost = pathCost;
       previous = path;
     }
   }
-  const cost = arrival + candidate.cost + extraCost;
-  const least = Math.min(lattice.leastAt[end] ?? cost, cost);
-  lattice.leastAt[end] = least;
-  if (cost <= least + BEAM)
-    lattice.endingAt[end]?.push({
-      morpheme: candidate.morpheme,
-      right: candidate.right,
-      rivals,
-      end,
-      cost,
-      previous,
-    });
+  const cost = arrivalCost + wordCost + extraCost;
+  const minCost = minCosts[end] ?? MAX_COST;
+  if (cost > minCost + BEAM) return;
+  if (cost < minCost) minCosts[end] = cost;
+  lastPaths[end] = { morpheme, right, rivals, end, cost, previous, sibling: lastPaths[end] };
+}
+
+/** Unlinks the paths above `maxCost`, and returns the head of the remaining list. */
+function prunePaths(path: Path | undefined, maxCost: number): Path | undefined {
+  if (!path) return undefined;
+  path.sibling = prunePaths(path.sibling, maxCost);
+  return path.cost <= maxCost ? path : path.sibling;
 }
 
 function getSurcharge({ surcharge }: Candidate, text: string, end: number): number {
   if (!surcharge) return 0;
   surcharge.exception.lastIndex = end;
-  return surcharge.exception.test(text) ? 0 : surcharge.cost;
+  return surcharge.exception.test(text) ? 0 : Math.min(surcharge.cost, MAX_COST) | 0;
 }
 
 function addWords(
   lattice: Lattice,
-  paths: Path[],
   start: number,
   vocabulary: Vocabulary,
   { text, cost, only }: Respelling,
 ) {
   // A stretched vowel belongs to the word before it: 手ぇ + 出す.
-  if (text[start] === OMITTED) return;
+  if (text.charCodeAt(start) === OMITTED_UNIT) return;
   const { line } = lattice;
-  let prefix: Prefix | null = vocabulary.start();
+  let node = ROOT_NODE;
   // A respelling adds only the words that it changes.
   let applies = !cost;
-  for (let end = start + 1; prefix && end <= line.length; end++) {
+  for (let end = start + 1; node !== NO_NODE && end <= line.length; end++) {
     const unit = text.charCodeAt(end - 1);
     const isChanged = unit !== line.charCodeAt(end - 1);
     applies ||= isChanged;
-    const isOmitted = isChanged && text[end - 1] === OMITTED;
-    if (!isOmitted) prefix = vocabulary.extend(prefix, unit);
-    if (!prefix?.contenders.length || !applies) continue;
-    if (cost && INTO_KATAKANA.test(line.slice(start, end + 1))) continue;
-    for (const candidate of prefix.contenders) {
-      if (only && !only.test(candidate.morpheme.tag)) continue;
-      const extra = getSurcharge(candidate, text, end);
-      if (extra < Infinity)
-        addPath(lattice, paths, candidate, prefix.candidates, end, cost + extra);
+    if (!isChanged || unit !== OMITTED_UNIT) node = extendPrefix(vocabulary, node, unit);
+    let contender = applies ? getFirstContender(vocabulary, node) : undefined;
+    if (contender && cost && INTO_KATAKANA.test(line.slice(start, end + 1))) continue;
+    for (; contender; contender = contender.next) {
+      if (only && !only.test(contender.morpheme.tag)) continue;
+      const surcharge = getSurcharge(contender, text, end);
+      if (surcharge < MAX_COST)
+        addPath(lattice, contender, contender.rivals, start, end, cost + surcharge);
     }
   }
 }
 
+function findCheapestPath(last: Path | undefined): Path | undefined {
+  let cheapest = last;
+  for (let path = last; path; path = path.sibling)
+    if (cheapest && path.cost <= cheapest.cost) cheapest = path;
+  return cheapest;
+}
+
 /** Cuts a line into its likeliest morphemes and gaps, by Viterbi search with IPADIC's costs. */
-export function segment(line: string, vocabularies: Vocabulary[], { connection }: Ipadic): Piece[] {
+export function segmentLine(
+  line: string,
+  vocabularies: Vocabulary[],
+  { connectionCosts }: Ipadic,
+): Piece[] {
   const respellings = listRespellings(line);
-  const lattice: Lattice = { line, endingAt: [[LINE_START]], leastAt: [0], connection };
-  const { endingAt, leastAt } = lattice;
-  while (endingAt.length < line.length + 2) endingAt.push([]);
+  const lastPaths: Lattice['lastPaths'] = new Array(line.length + 2);
+  const minCosts: Lattice['minCosts'] = new Array(line.length + 2);
+  const lattice: Lattice = { line, lastPaths, minCosts, connectionCosts };
+  lastPaths[0] = LINE_START;
+  minCosts[0] = 0;
 
   for (let start = 0; start < line.length; start++) {
-    const least = leastAt[start];
-    if (least === undefined) continue;
-    const paths = endingAt[start]?.filter(({ cost }) => cost <= least + BEAM) ?? [];
+    const minCost = minCosts[start];
+    if (minCost === undefined) continue;
+    lastPaths[start] = prunePaths(lastPaths[start], minCost + BEAM);
     for (const vocabulary of vocabularies) {
-      for (const respelling of respellings) addWords(lattice, paths, start, vocabulary, respelling);
+      for (const respelling of respellings) addWords(lattice, start, vocabulary, respelling);
     }
-    const isRead = (leastAt[start + 1] ?? Infinity) < least + BEAM;
-    for (const candidate of unlistedAt(line, start, isRead)) {
-      addPath(lattice, paths, candidate, [], start + candidate.morpheme.spelling.length, 0);
-    }
+    const isRead = (minCosts[start + 1] ?? MAX_COST) < minCost + BEAM;
+    const unit = line.charCodeAt(start);
+    // A kanji or hiragana that some listed word reads needs no fallback.
+    if (isRead && (isHiraganaUnit(unit) || isCommonKanjiUnit(unit))) continue;
+    for (const candidate of listUnlisted(line, start))
+      addPath(lattice, candidate, [], start, start + candidate.morpheme.spelling.length, 0);
   }
 
-  for (const end of LINE_ENDS)
-    addPath(lattice, endingAt[line.length] ?? [], end, [], line.length + 1, 0);
-  return piecesOf(minBy(endingAt.at(-1) ?? [], ({ cost }) => cost)?.previous);
+  for (const candidate of LINE_ENDS)
+    addPath(lattice, candidate, [], line.length, line.length + 1, 0);
+  return listPieces(findCheapestPath(lastPaths[line.length + 1])?.previous);
 }

@@ -66,12 +66,8 @@ const KINDS: [RegExp, tag: string, prices: (text: string) => Price[]][] = [
   [sticky('[^]'), GAP, () => [[CLASS.symbol, 0], ...PAUSE]],
 ];
 
-/**
- * Candidates for whatever stands at a place, so that every line has a path through it. A kanji or
- * hiragana that `isRead` by some listed word needs none.
- */
-export function unlistedAt(line: string, start: number, isRead: boolean): Candidate[] {
-  if (isRead && /[ぁ-ゖ一-鿿]/.test(line.charAt(start))) return [];
+/** Candidates for whatever stands at `start`, so that every line has a path through it. */
+export function listUnlisted(line: string, start: number): Candidate[] {
   for (const [pattern, tag, prices] of KINDS) {
     pattern.lastIndex = start;
     if (!pattern.test(line)) continue;

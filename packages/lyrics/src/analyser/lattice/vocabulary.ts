@@ -1,3 +1,14 @@
+import {
+  addChild,
+  createTrie,
+  findChild,
+  getKey,
+  getValue,
+  NO_NODE,
+  ROOT_NODE,
+  setValue,
+  type Trie,
+} from '../../dictionary/trie';
 import type { Candidate } from '../morpheme';
 
 /** Somewhere that morphemes come from. */
@@ -7,56 +18,91 @@ export interface Source {
   spelled(spelling: string): Candidate[];
 }
 
-/** The start of a spelling, and the morphemes that are spelled exactly so. */
-export interface Prefix {
-  text: string;
-  /** Cheapest first. */
-  candidates: Candidate[];
-  /** The cheapest of each class, since no other can be on the cheapest path. */
-  contenders: Candidate[];
-  /** By the next UTF-16 unit. */
-  longer: Map<number, Prefix | null> | undefined;
-}
-
-export interface Vocabulary {
-  start(): Prefix;
-  extend(prefix: Prefix, unit: number): Prefix | null;
-}
-
-/** Keeps a long-lived process from slowly loading the whole of every dictionary. */
-const MOST_PREFIXES = 300_000;
-
-function createPrefix(text: string, candidates: Candidate[]): Prefix {
-  if (candidates.length < 2) return { text, candidates, contenders: candidates, longer: undefined };
-  const contenders: Candidate[] = [];
-  for (const candidate of candidates.sort((a, b) => a.cost - b.cost)) {
-    const isDominated = contenders.some(
-      ({ left, right, surcharge }) =>
-        left === candidate.left && right === candidate.right && !surcharge,
-    );
-    if (!isDominated) contenders.push(candidate);
-  }
-  return { text, candidates, contenders, longer: undefined };
+/** A candidate that can be on the cheapest path, in a linked list of those with its spelling. */
+export interface Contender extends Candidate {
+  /** All candidates with the spelling, cheapest first. */
+  rivals: Candidate[];
+  next: Contender | undefined;
 }
 
 /** A trie that grows as text is read, so that each spelling is looked up and priced once. */
-export function createVocabulary(source: Source): Vocabulary {
-  const root = createPrefix('', []);
-  let size = 0;
-  return {
-    start() {
-      if (size > MOST_PREFIXES) [root.longer, size] = [undefined, 0];
-      return root;
-    },
-    extend(prefix, unit) {
-      let next = prefix.longer?.get(unit);
-      if (next === undefined) {
-        const text = prefix.text + String.fromCharCode(unit);
-        next = source.hasPrefix(text) ? createPrefix(text, source.spelled(text)) : null;
-        (prefix.longer ??= new Map()).set(unit, next);
-        size++;
-      }
-      return next;
-    },
-  };
+export interface Vocabulary {
+  source: Source;
+  /** A node's value is `DEAD_END` or its index in `contenders`, which is 0 if it has none. */
+  trie: Trie;
+  contenders: (Contender | undefined)[];
 }
+
+/** Marks a prefix with which no spelling starts. */
+const DEAD_END = -1;
+
+const MAX_NODE_COUNT = 250_000;
+
+export const createVocabulary = (source: Source): Vocabulary => ({
+  source,
+  trie: createTrie(),
+  contenders: [undefined],
+});
+
+/** Keeps a long-lived process from slowly loading the whole of every dictionary. */
+export function clearIfFull(vocabulary: Vocabulary): void {
+  if (vocabulary.trie.nodeCount > MAX_NODE_COUNT)
+    Object.assign(vocabulary, createVocabulary(vocabulary.source));
+}
+
+/** Whether a cheaper contender has the same classes in every context. */
+function isDominated({ left, right }: Candidate, first: Contender | undefined): boolean {
+  for (let other = first; other; other = other.next)
+    if (other.left === left && other.right === right && !other.surcharge) return true;
+  return false;
+}
+
+const compareCosts = (a: Candidate, b: Candidate) => a.cost - b.cost;
+
+function linkContenders(rivals: Candidate[]): Contender | undefined {
+  let first: Contender | undefined;
+  let last: Contender | undefined;
+  for (const candidate of rivals) {
+    if (isDominated(candidate, first)) continue;
+    const { morpheme, left, right, cost, surcharge } = candidate;
+    const contender = { morpheme, left, right, cost, surcharge, rivals, next: undefined };
+    if (last) last.next = contender;
+    first ??= contender;
+    last = contender;
+  }
+  return first;
+}
+
+function addPrefix({ source, trie, contenders }: Vocabulary, parent: number, unit: number): number {
+  const node = addChild(trie, parent, unit);
+  const prefix = getKey(trie, node);
+  if (!source.hasPrefix(prefix)) {
+    setValue(trie, node, DEAD_END);
+    return node;
+  }
+  const candidates = source.spelled(prefix);
+  if (candidates.length) {
+    setValue(trie, node, contenders.length);
+    contenders.push(linkContenders(candidates.sort(compareCosts)));
+  }
+  return node;
+}
+
+/** The node of the prefix that is one `unit` longer, or `NO_NODE` if no spelling starts with it. */
+export function extendPrefix(vocabulary: Vocabulary, parent: number, unit: number): number {
+  const cached = findChild(vocabulary.trie, parent, unit);
+  const node = cached === NO_NODE ? addPrefix(vocabulary, parent, unit) : cached;
+  return getValue(vocabulary.trie, node) === DEAD_END ? NO_NODE : node;
+}
+
+/** Looks up and prices every spelling in `text` that is not cached yet. */
+export function cacheSpellings(vocabulary: Vocabulary, text: string): void {
+  for (let start = 0; start < text.length; start++) {
+    let node = ROOT_NODE;
+    for (let end = start; node !== NO_NODE && end < text.length; end++)
+      node = extendPrefix(vocabulary, node, text.charCodeAt(end));
+  }
+}
+
+export const getFirstContender = ({ trie, contenders }: Vocabulary, node: number) =>
+  contenders[getValue(trie, node)];

@@ -1,7 +1,9 @@
 import type { Dictionary } from '../../dictionary';
+import { createTrie, findNode, getValue, insertKey, setValue } from '../../dictionary/trie';
 import { hasHiragana, hasKanji, vowelOf, withModernKanji } from '../../japanese';
 import {
   difficultyOf,
+  hasSpelling,
   inflects,
   isAffix,
   isVerb,
@@ -23,7 +25,7 @@ const COSTS: Partial<Record<PartOfSpeech, number>> = {
   counter: 11000,
 };
 
-function listedCost(spelling: string, entry: LexiconEntry): number {
+function getListedCost(spelling: string, entry: LexiconEntry): number {
   const usual = isVerb(entry.pos) ? 8500 : (COSTS[entry.pos] ?? USUAL_COST);
   if (spelling.length === 1)
     return usual + (hasKanji(spelling) ? 1500 : 3500) + 300 * difficultyOf(entry);
@@ -32,7 +34,7 @@ function listedCost(spelling: string, entry: LexiconEntry): number {
     return usual + (hasHiragana(spelling) ? 2500 : 0);
   if (hasKanji(spelling) || !hasHiragana(spelling)) return usual - 500;
   // Long runs of kana rarely spell a word by chance, and easy words are the ones left in kana.
-  const unlisted = spellingsOf(entry).includes(spelling) ? 0 : 1200;
+  const unlisted = hasSpelling(entry, spelling) ? 0 : 1200;
   // あいたい is 会いたい rather than 相対.
   if (unlisted && /[たな]い$/.test(spelling) && !inflects(entry.pos))
     return usual + 1000 * difficultyOf(entry);
@@ -42,48 +44,56 @@ function listedCost(spelling: string, entry: LexiconEntry): number {
 /** Whether lyrics might spell the entry in hiragana although it does not list that spelling. */
 const mayBeInKana = (entry: LexiconEntry) =>
   !isAffix(entry.pos) &&
-  !spellingsOf(entry).includes(entry.reading) &&
+  !hasSpelling(entry, entry.reading) &&
   difficultyOf(entry) <= 2 * (entry.reading.length - 1);
 
 /** Whether some verb or adjective is this plus an ending of one or two kana. */
-function stemTest(entries: LexiconEntry[]): WordList['hasStem'] {
-  const stems = new Set<string>();
+function createStemTest(entries: LexiconEntry[]): WordList['hasStem'] {
+  const stems = createTrie();
+  const addStem = (stem: string) => setValue(stems, insertKey(stems, stem), 1);
   for (const entry of entries.filter(({ pos }) => inflects(pos))) {
     for (const spelling of [entry.reading, ...spellingsOf(entry).map(withModernKanji)]) {
-      stems.add(spelling.slice(0, -1));
-      if (entry.pos !== 'godan') stems.add(spelling.slice(0, -2));
+      addStem(spelling.slice(0, -1));
+      if (entry.pos !== 'godan') addStem(spelling.slice(0, -2));
     }
   }
-  return stem => stems.has(stem);
+  return stem => getValue(stems, findNode(stems, stem)) === 1;
 }
 
-export function shippedWords(entries: LexiconEntry[], lexicon: Lexicon): WordList {
+const priceEntry = (spelling: string, entry: LexiconEntry): PricedWord => ({
+  reading: entry.reading,
+  pos: entry.pos,
+  cost: getListedCost(spelling, entry),
+});
+
+export function createShippedWordList(entries: LexiconEntry[], lexicon: Lexicon): WordList {
   return {
     hasPrefix: lexicon.hasPrefix,
-    hasStem: stemTest(entries),
-    spelled: spelling =>
-      [...lexicon.spelled(spelling), ...lexicon.read(spelling).filter(mayBeInKana)].map(entry => ({
-        reading: entry.reading,
-        pos: entry.pos,
-        cost: listedCost(spelling, entry),
-      })),
+    hasStem: createStemTest(entries),
+    spelled(spelling) {
+      const words: PricedWord[] = [];
+      for (const entry of lexicon.spelled(spelling)) words.push(priceEntry(spelling, entry));
+      for (const entry of lexicon.read(spelling))
+        if (mayBeInKana(entry)) words.push(priceEntry(spelling, entry));
+      return words;
+    },
   };
 }
 
 /** The editor's words undercut all others, except that 光(こう) must not capture every 光. */
-export function ownWords(entries: LexiconEntry[], lexicon: Lexicon): WordList {
+export function createOwnWordList(entries: LexiconEntry[], lexicon: Lexicon): WordList {
   const discount = (spelling: string) => {
     const weight = hasKanji(spelling) || !hasHiragana(spelling) ? 7000 : 2500;
     return weight * (spelling.length - 1);
   };
   return {
     hasPrefix: lexicon.hasPrefix,
-    hasStem: stemTest(entries),
+    hasStem: createStemTest(entries),
     spelled: spelling =>
       lexicon.spelled(spelling).map(entry => ({
         reading: entry.reading,
         pos: entry.pos,
-        cost: listedCost(spelling, entry) - discount(spelling),
+        cost: getListedCost(spelling, entry) - discount(spelling),
         entry,
       })),
   };
@@ -94,6 +104,7 @@ const SINGLE_WORD =
   /^\p{sc=Han}+(?:[いきぎしちびみりえけげせてべめれっ]\p{sc=Han}+)?(?:[^\P{sc=Hira}はがをにのともでへ]\p{sc=Hira}{0,3})?$/u;
 
 function guessPartsOfSpeech(spelling: string, reading: string): PartOfSpeech[] {
+  if (!hasHiragana(spelling)) return ['noun'];
   if (/[すず]る$/.test(spelling)) return ['irregular-verb'];
   if (spelling.endsWith('る') && /[ie]/.test(vowelOf(reading.slice(-2, -1)) ?? '')) {
     return hasKanji(spelling.slice(-2)) && reading.length > 2 ? ['godan'] : ['ichidan'];
@@ -105,14 +116,15 @@ function guessPartsOfSpeech(spelling: string, reading: string): PartOfSpeech[] {
 }
 
 /** The last resort before guessing, so it is priced above every other word. */
-export function dictionaryWords(dictionary: Dictionary): WordList {
+export function createJmdictWordList(dictionary: Dictionary): WordList {
   return {
-    hasPrefix: prefix => SINGLE_WORD.test(prefix) && dictionary.hasPrefix(prefix),
-    hasStem: stem => SINGLE_WORD.test(stem) && dictionary.hasOkurigana(stem),
+    hasPrefix: prefix => dictionary.hasPrefix(prefix) && SINGLE_WORD.test(prefix),
+    hasStem: stem => dictionary.hasOkurigana(stem) && SINGLE_WORD.test(stem),
     spelled(spelling) {
       const words: PricedWord[] = [];
-      if (!SINGLE_WORD.test(spelling)) return words;
-      for (const { reading, isCommon } of dictionary.spelled(spelling)) {
+      const found = dictionary.spelled(spelling);
+      if (!found.length || !SINGLE_WORD.test(spelling)) return words;
+      for (const { reading, isCommon } of found) {
         for (const pos of guessPartsOfSpeech(spelling, reading))
           words.push({ reading, pos, cost: isCommon ? 12000 : 13500 });
       }

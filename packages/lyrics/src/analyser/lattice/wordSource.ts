@@ -1,5 +1,13 @@
 import { groupBy } from 'es-toolkit';
-import { hasHiragana } from '../../japanese';
+import {
+  createTrie,
+  findNode,
+  getValue,
+  hasPrefix,
+  insertKey,
+  setValue,
+} from '../../dictionary/trie';
+import { isHiraganaUnit } from '../../japanese';
 import type { LexiconEntry, PartOfSpeech } from '../../lexicon';
 import { candidateOf, NOUN, uninflected, type Candidate } from '../morpheme';
 import type { Inflection } from './inflections';
@@ -18,42 +26,35 @@ export interface WordList {
   spelled(spelling: string): PricedWord[];
 }
 
-const TAGS: Partial<Record<PartOfSpeech, [tag: string, ...classes: number[]]>> = {
-  noun: [NOUN, CLASS.noun],
-  'suru-noun': ['名詞,サ変接続', CLASS.suruNoun],
-  'na-adjective': ['名詞,形容動詞語幹', CLASS.naAdjective],
-  pronoun: ['名詞,代名詞,一般', CLASS.pronoun],
-  numeral: ['名詞,副詞可能', CLASS.adverbialNoun],
-  name: ['名詞,固有名詞,一般', CLASS.name],
-  adverb: ['副詞,一般', CLASS.adverb, CLASS.particleAdverb],
-  adnominal: ['連体詞', CLASS.adnominal],
-  conjunction: ['接続詞', CLASS.conjunction],
-  interjection: ['感動詞', CLASS.interjection],
-  expression: ['感動詞', CLASS.interjection],
-  prefix: ['接頭詞,名詞接続', CLASS.prefix],
-  suffix: ['名詞,接尾,一般', CLASS.suffix],
-  counter: ['名詞,接尾,助数詞', CLASS.counter],
-};
+const CATEGORIES = new Map<PartOfSpeech, { tag: string; classes: number[] }>([
+  ['noun', { tag: NOUN, classes: [CLASS.noun] }],
+  ['suru-noun', { tag: '名詞,サ変接続', classes: [CLASS.suruNoun] }],
+  ['na-adjective', { tag: '名詞,形容動詞語幹', classes: [CLASS.naAdjective] }],
+  ['pronoun', { tag: '名詞,代名詞,一般', classes: [CLASS.pronoun] }],
+  ['numeral', { tag: '名詞,副詞可能', classes: [CLASS.adverbialNoun] }],
+  ['name', { tag: '名詞,固有名詞,一般', classes: [CLASS.name] }],
+  ['adverb', { tag: '副詞,一般', classes: [CLASS.adverb, CLASS.particleAdverb] }],
+  ['adnominal', { tag: '連体詞', classes: [CLASS.adnominal] }],
+  ['conjunction', { tag: '接続詞', classes: [CLASS.conjunction] }],
+  ['interjection', { tag: '感動詞', classes: [CLASS.interjection] }],
+  ['expression', { tag: '感動詞', classes: [CLASS.interjection] }],
+  ['prefix', { tag: '接頭詞,名詞接続', classes: [CLASS.prefix] }],
+  ['suffix', { tag: '名詞,接尾,一般', classes: [CLASS.suffix] }],
+  ['counter', { tag: '名詞,接尾,助数詞', classes: [CLASS.counter] }],
+]);
 
-export const tagOf = (pos: PartOfSpeech) => TAGS[pos]?.[0] ?? '助詞';
+export const getTag = (pos: PartOfSpeech) => CATEGORIES.get(pos)?.tag ?? '助詞';
 
-export function prefixesOf(spellings: string[]): Set<string> {
-  const prefixes = new Set<string>();
-  for (const spelling of spellings) {
-    for (let prefix = spelling; prefix && !prefixes.has(prefix); prefix = prefix.slice(0, -1)) {
-      prefixes.add(prefix);
-    }
-  }
-  return prefixes;
-}
-
-export function asItStands(
+/** Adds nothing for a word that inflects. */
+export function addUninflected(
+  candidates: Candidate[],
   spelling: string,
   { reading, pos, cost, entry }: PricedWord,
-): Candidate[] {
-  const [tag, ...classes] = TAGS[pos] ?? [''];
-  const morpheme = uninflected(spelling, reading, tag, entry);
-  return classes.map(kind => candidateOf(morpheme, kind, cost));
+): void {
+  const category = CATEGORIES.get(pos);
+  if (!category) return;
+  const morpheme = uninflected(spelling, reading, category.tag, entry);
+  for (const kind of category.classes) candidates.push(candidateOf(morpheme, kind, cost));
 }
 
 function inflected(stem: string, word: PricedWord, inflection: Inflection): Candidate {
@@ -79,41 +80,58 @@ function inflected(stem: string, word: PricedWord, inflection: Inflection): Cand
   };
 }
 
-/** Offers a list's words, in all their forms, as if IPADIC had them. */
-export function wordSource(words: WordList, inflections: Inflection[]): Source {
-  const byEnding = new Map(
-    Object.entries(groupBy(inflections, ({ ending }) => ending)).map(([ending, forms]) => [
-      ending,
-      Object.entries(groupBy(forms, ({ listed }) => listed)),
-    ]),
-  );
-  const endingPrefixes = prefixesOf([...byEnding.keys()]).add('');
-  const longestEnding = Math.max(...inflections.map(({ ending }) => ending.length));
+/** The inflections of each ending, grouped by how their entries end. */
+function indexEndings(inflections: Inflection[]) {
+  const endings = createTrie();
+  // Index 0 is for the prefixes that are no whole ending.
+  const groups: { listed: string; forms: Inflection[] }[][] = [[]];
+  for (const [ending, all] of Object.entries(groupBy(inflections, ({ ending }) => ending))) {
+    const byListed = groupBy(all, ({ listed }) => listed);
+    setValue(endings, insertKey(endings, ending), groups.length);
+    groups.push(Object.entries(byListed).map(([listed, forms]) => ({ listed, forms })));
+  }
+  return { endings, groups };
+}
 
-  function cuts(spelling: string) {
-    const found: [stem: string, ending: string][] = [];
-    for (let at = spelling.length; at > 0 && at >= spelling.length - longestEnding; at--) {
-      const ending = spelling.slice(at);
-      const stem = endingPrefixes.has(ending) && spelling.slice(0, at);
-      if (stem && words.hasStem(stem)) found.push([stem, ending]);
-      if (!hasHiragana(spelling.charAt(at - 1))) break;
+/** Offers a list's words, in all their forms, as if IPADIC had them. */
+export function createWordSource(words: WordList, inflections: Inflection[]): Source {
+  const { endings, groups } = indexEndings(inflections);
+  const maxEndingLength = Math.max(...inflections.map(({ ending }) => ending.length));
+
+  /** An ending is all hiragana, and a stem is never empty. */
+  function getMinStemLength(spelling: string): number {
+    const limit = Math.max(spelling.length - maxEndingLength, 1);
+    let length = spelling.length;
+    while (length > limit && isHiraganaUnit(spelling.charCodeAt(length - 1))) length--;
+    return length;
+  }
+
+  function addInflected(candidates: Candidate[], stem: string, ending: string): void {
+    const group = groups[getValue(endings, findNode(endings, ending))];
+    if (!group?.length || !words.hasStem(stem)) return;
+    for (const { listed, forms } of group) {
+      for (const word of words.spelled(stem + listed)) {
+        for (const form of forms)
+          if (form.pos === word.pos) candidates.push(inflected(stem, word, form));
+      }
     }
-    return found;
   }
 
   return {
-    hasPrefix: prefix => words.hasPrefix(prefix) || cuts(prefix).length > 0,
+    hasPrefix(prefix) {
+      if (words.hasPrefix(prefix)) return true;
+      for (let length = getMinStemLength(prefix); length <= prefix.length; length++) {
+        if (hasPrefix(endings, prefix.slice(length)) && words.hasStem(prefix.slice(0, length)))
+          return true;
+      }
+      return false;
+    },
     spelled(spelling) {
       const candidates: Candidate[] = [];
-      for (const word of words.spelled(spelling)) candidates.push(...asItStands(spelling, word));
-      for (const [stem, ending] of cuts(spelling)) {
-        for (const [listed, forms] of byEnding.get(ending) ?? []) {
-          for (const word of words.spelled(stem + listed)) {
-            for (const form of forms)
-              if (form.pos === word.pos) candidates.push(inflected(stem, word, form));
-          }
-        }
-      }
+      for (const word of words.spelled(spelling)) addUninflected(candidates, spelling, word);
+      const minStemLength = getMinStemLength(spelling);
+      for (let length = spelling.length; length >= minStemLength; length--)
+        addInflected(candidates, spelling.slice(0, length), spelling.slice(length));
       return candidates;
     },
   };

@@ -1,5 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { readingsOfKanji } from '../../furigana';
+import { getKanjiReadings } from '../../furigana';
 import { hasKanji } from '../../japanese';
 import { difficultyOf } from '../../lexicon';
 import { matchOf } from '../matchOf';
@@ -17,7 +17,14 @@ import { NOUN_READINGS } from '../rules/nounReadings';
 import { READINGS_AFTER_NAMES, USUAL_READINGS } from '../rules/usualReadings';
 import { VERB_READINGS } from '../rules/verbReadings';
 import { surroundings, type Step } from '../step';
-import { isAffixed, okuriganaOf, readAs, stemOf, substitutesFor } from './substitutes';
+import {
+  hasOtherReading,
+  isAffixed,
+  getOkurigana,
+  readAs,
+  getStem,
+  substitutesFor,
+} from './substitutes';
 
 const COMPOUNDING = /^(名詞,(一般|サ変|固有|形容動詞|未知|接尾|数)|接頭詞)/;
 
@@ -46,12 +53,14 @@ function getRarity(morpheme: Morpheme, { lexicon, dictionary }: Context): number
 }
 
 /** IPADIC's first reading is sometimes one that neither the lexicon nor JMdict thinks usual. */
-const byCurrency = memoizePerMorpheme((_, morpheme, piece: Piece, context: Context) => {
+const findCommonerReading = memoizePerMorpheme((_, morpheme, piece: Piece, context: Context) => {
+  const rarityLimit = getRarity(morpheme, context) - 2;
+  if (rarityLimit <= 0) return undefined;
   const words = substitutesFor(piece).filter(
     other => !isAffixed(other) && other.conjugation !== POTENTIAL_VERB,
   );
   const best = minBy(words, other => getRarity(other, context));
-  return best && getRarity(best, context) + 2 < getRarity(morpheme, context) ? best : undefined;
+  return best && getRarity(best, context) < rarityLimit ? best : undefined;
 });
 
 function isInCompound(pieces: Piece[], index: number): boolean {
@@ -73,12 +82,11 @@ export const chooseReadings: Step = (pieces, context) =>
   pieces.map((piece, index) => {
     const { spelling, reading } = piece.morpheme;
     if (spelling === reading || !piece.rivals.length || !hasKanji(spelling)) return piece;
-    const hasOneReading = piece.rivals.every(rival => rival.morpheme.reading === reading);
-    if (hasOneReading && !NOUN_RULES.has(spelling)) return piece;
+    if (!hasOtherReading(piece) && !NOUN_RULES.has(spelling)) return piece;
     // Only the editor's own words come out of the lattice with an entry.
     if (piece.rivals[0]?.morpheme.entry) return piece;
-    const okurigana = okuriganaOf(piece.morpheme);
-    const stem = stemOf(piece.morpheme);
+    const okurigana = getOkurigana(piece.morpheme);
+    const stem = getStem(piece.morpheme);
 
     const [title] =
       (is(pieces[index - 1], /固有名詞|未知/) && READINGS_AFTER_NAMES.get(spelling)) || [];
@@ -88,12 +96,12 @@ export const chooseReadings: Step = (pieces, context) =>
     const isUnlistedNoun =
       is(piece, /^名詞,一般/) &&
       !matchOf(context.lexicon, piece.morpheme) &&
-      !readingsOfKanji(spelling).on.includes(reading);
+      !getKanjiReadings(spelling).on.includes(reading);
     if (isInCompound(pieces, index) && !isUnlistedNoun) return piece;
 
     const usual = USUAL_READINGS.get(stem)
       ?.map(reading => readAs(piece, reading + okurigana))
       .find(Boolean);
-    const morpheme = usual ?? byCurrency(context.lexicon, piece.morpheme, piece, context);
+    const morpheme = usual ?? findCommonerReading(context.lexicon, piece.morpheme, piece, context);
     return morpheme && morpheme !== piece.morpheme ? replaceMorpheme(piece, morpheme) : piece;
   });

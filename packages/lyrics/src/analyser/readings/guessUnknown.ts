@@ -1,10 +1,10 @@
-import { readingsOfKanji } from '../../furigana';
+import { getKanjiReadings } from '../../furigana';
 import { hasHiragana, hasKanji, voiced } from '../../japanese';
 import { is, NOUN, spanning, spellingOf, uninflected, UNKNOWN, type Piece } from '../morpheme';
 import { joining, runFrom } from '../step';
 
 function guessKanji(kanji: string, following: string, inCompound: boolean): string {
-  const { on, kun } = readingsOfKanji(kanji);
+  const { on, kun } = getKanjiReadings(kanji);
   const stems = kun.map(reading => reading.split('.'));
   const fitting = stems.find(
     ([, okurigana]) => okurigana && following.startsWith(okurigana.charAt(0)),

@@ -1,12 +1,16 @@
 import type { Lexicon } from '../../lexicon';
+import { combinePatterns } from '../combinePatterns';
 import { matchOf } from '../matchOf';
 import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { describe, replaceMorpheme, type Morpheme, type Piece } from '../morpheme';
 import { REINTERPRETATIONS } from '../rules/reinterpretations';
 import { surroundings, type Step } from '../step';
 
-const rulesFor = memoizePerMorpheme((lexicon, morpheme) => {
+const HAS_RULE = combinePatterns(REINTERPRETATIONS.map(({ from }) => from));
+
+const findRules = memoizePerMorpheme((lexicon, morpheme) => {
   const description = `${describe(morpheme)} ${matchOf(lexicon, morpheme)?.forms.join() ?? ''}`;
+  if (!HAS_RULE.test(description)) return [];
   return REINTERPRETATIONS.filter(({ from }) => from.test(description));
 });
 
@@ -23,7 +27,7 @@ function isListed(morpheme: Morpheme, lexicon: Lexicon): boolean {
 export const reinterpret: Step = (pieces, { text, lexicon }) =>
   pieces.map((piece, index) => {
     if (piece.rivals.length < 2) return piece;
-    for (const { to, around, previous, next } of rulesFor(lexicon, piece.morpheme)) {
+    for (const { to, around, previous, next } of findRules(lexicon, piece.morpheme)) {
       if (around && !around.test(surroundings(text, piece.start, piece.end))) continue;
       if (!fits(previous, pieces[index - 1]) || !fits(next, pieces[index + 1])) continue;
       const fitting = piece.rivals.filter(

@@ -1,11 +1,20 @@
-import { voiced } from '../../japanese';
+import { isHiraganaUnit, voiced } from '../../japanese';
 import type { Morpheme, Piece } from '../morpheme';
 
 export const isAffixed = ({ tag }: Morpheme) => /接尾|接頭/.test(tag);
 
-export const okuriganaOf = ({ spelling }: Morpheme) => /[ぁ-ゖ]*$/.exec(spelling)?.[0] ?? '';
+function getStemLength(spelling: string): number {
+  let length = spelling.length;
+  while (length > 0 && isHiraganaUnit(spelling.charCodeAt(length - 1))) length--;
+  return length;
+}
 
-export const stemOf = ({ spelling }: Morpheme) => spelling.replace(/[ぁ-ゖ]+$/, '');
+export const getOkurigana = ({ spelling }: Morpheme) => spelling.slice(getStemLength(spelling));
+
+export const getStem = ({ spelling }: Morpheme) => spelling.slice(0, getStemLength(spelling));
+
+export const hasOtherReading = ({ morpheme, rivals }: Piece) =>
+  rivals.some(rival => rival.morpheme.reading !== morpheme.reading);
 
 const misfit = (other: Morpheme, morpheme: Morpheme) =>
   Number(isAffixed(other) !== isAffixed(morpheme)) + 2 * Number(other.tag.includes('固有'));

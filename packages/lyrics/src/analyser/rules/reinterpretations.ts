@@ -1,6 +1,7 @@
 /**
  * A morpheme that is really another with the same spelling. `around` matches its surroundings;
- * the other patterns match descriptions: its own, the other's and its neighbours'.
+ * the other patterns match descriptions: its own, the other's and its neighbours'. Each `from`
+ * starts with ^ or a space and has no top-level alternation.
  */
 export interface Reinterpretation {
   from: RegExp;

@@ -8,15 +8,17 @@ import { HOMOPHONE_CLUES } from '../rules/homophones';
 import { surroundings } from '../step';
 
 /** Every word that the kana could be, across conjugations: まっ(て) is 待つ or 舞う. */
-const homophonesOf = memoizePerMorpheme((lexicon, morpheme, { rivals }: Piece): Match[] => {
+const listHomophones = memoizePerMorpheme((lexicon, morpheme, { rivals }: Piece): Match[] => {
   const alike = rivals
     .map(rival => rival.morpheme)
     .filter(({ tag, form }) => form && form === morpheme.form && tag === morpheme.tag);
-  const matches = [morpheme, ...alike]
-    .flatMap(each => matchOf(lexicon, each) ?? [])
-    .flatMap(({ entry, others, forms }) =>
-      [entry, ...others].map(each => ({ entry: each, others: [], forms })),
-    );
+  const matches: Match[] = [];
+  for (const each of [morpheme, ...alike]) {
+    const match = matchOf(lexicon, each);
+    if (!match) continue;
+    for (const entry of [match.entry, ...match.others])
+      matches.push({ entry, others: [], forms: match.forms });
+  }
   return uniqBy(matches, ({ entry }) => entry.lemma).filter(
     ({ entry }) => !isAffix(entry.pos) && !isGrammar(entry.pos),
   );
@@ -36,11 +38,12 @@ export function chooseHomophone(head: Piece, { text, lexicon }: Context): Match 
   // Kana left over from a failed parse sound like many words and are none of them.
   if (morpheme.tag === UNKNOWN) return hasKanji(match.entry.lemma) ? undefined : match;
 
-  const homophones = homophonesOf(lexicon, morpheme, head);
-  if (homophones.length < 2) return { ...match, others: [] };
+  const homophones = listHomophones(lexicon, morpheme, head);
+  const { entry, forms } = match;
+  if (homophones.length < 2) return { entry, others: [], forms };
   const around = surroundings(text, start, end);
   const isHelper = morpheme.tag === '動詞,非自立' && /[てで]_/.test(around);
   const clued =
-    !isHelper && homophones.find(({ entry }) => HOMOPHONE_CLUES[entry.lemma]?.test(around));
-  return clued || { ...match, others: homophones.slice(1).map(({ entry }) => entry) };
+    !isHelper && homophones.find(other => HOMOPHONE_CLUES[other.entry.lemma]?.test(around));
+  return clued || { entry, others: homophones.slice(1).map(other => other.entry), forms };
 }

@@ -1,6 +1,6 @@
 import type { Token } from '@hansojeol/study';
 import { uniq, uniqBy } from 'es-toolkit';
-import { readingsOfKanji } from '../../furigana';
+import { getKanjiReadings } from '../../furigana';
 import { hasKanji, unvoiced } from '../../japanese';
 import {
   difficultyOf,
@@ -15,7 +15,7 @@ import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { is, type Context, type Morpheme, type Piece } from '../morpheme';
 import { EVEN_READINGS, USUAL_READINGS } from '../rules/usualReadings';
 import type { Doubt } from '../types';
-import { okuriganaOf, stemOf, substitutesFor } from '../readings/substitutes';
+import { getOkurigana, getStem, hasOtherReading, substitutesFor } from '../readings/substitutes';
 
 const MOST_ALTERNATIVES = 4;
 
@@ -31,32 +31,37 @@ const isLikely = (rival: LexiconEntry, chosen: LexiconEntry) =>
   !isAffix(rival.pos) && !isGrammar(rival.pos) && difficultyOf(rival) <= difficultyOf(chosen) + 1;
 
 function otherGuesses({ morpheme }: Piece): Partial<Token>[] {
-  const { on, kun } = readingsOfKanji(morpheme.spelling);
+  const { on, kun } = getKanjiReadings(morpheme.spelling);
   return uniq([...on, ...kun.map(reading => reading.replace(/\..*/, ''))])
     .filter(reading => reading !== morpheme.reading)
     .map(reading => ({ reading }));
 }
 
 const isIn = (table: Map<string, string[]>, morpheme: Morpheme) =>
-  table.get(stemOf(morpheme))?.some(stem => stem + okuriganaOf(morpheme) === morpheme.reading);
+  table.get(getStem(morpheme))?.some(stem => stem + getOkurigana(morpheme) === morpheme.reading);
 
-const rivalReadings = memoizePerMorpheme((lexicon, morpheme, head: Piece, chosen: LexiconEntry) => {
-  const isEven = isIn(EVEN_READINGS, morpheme);
-  if (!isEven && (morpheme.spelling.length === 1 || isIn(USUAL_READINGS, morpheme))) return [];
-  const rivals = substitutesFor(head).flatMap(other => {
-    const entry =
-      unvoiced(other.reading) !== unvoiced(morpheme.reading) && matchOf(lexicon, other)?.entry;
-    const isRival =
-      entry &&
-      (isEven ? isIn(EVEN_READINGS, other) : entry.lemma === other.base && isLikely(entry, chosen));
-    return isRival ? { ...asAlternative(entry), reading: other.reading } : [];
-  });
-  return uniqBy(rivals, ({ reading }) => reading);
-});
+const listRivalReadings = memoizePerMorpheme(
+  (lexicon, morpheme, head: Piece, chosen: LexiconEntry) => {
+    if (!hasOtherReading(head)) return [];
+    const isEven = isIn(EVEN_READINGS, morpheme);
+    if (!isEven && (morpheme.spelling.length === 1 || isIn(USUAL_READINGS, morpheme))) return [];
+    const rivals = substitutesFor(head).flatMap(other => {
+      const entry =
+        unvoiced(other.reading) !== unvoiced(morpheme.reading) && matchOf(lexicon, other)?.entry;
+      const isRival =
+        entry &&
+        (isEven
+          ? isIn(EVEN_READINGS, other)
+          : entry.lemma === other.base && isLikely(entry, chosen));
+      return isRival ? { ...asAlternative(entry), reading: other.reading } : [];
+    });
+    return uniqBy(rivals, ({ reading }) => reading);
+  },
+);
 
 function otherReadings(head: Piece, chosen: LexiconEntry, tail: string, { lexicon }: Context) {
   if (head.readBy || head.rivals.length < 2 || is(head, /接尾|接頭|非自立/)) return [];
-  return rivalReadings(lexicon, head.morpheme, head, chosen).map(other => ({
+  return listRivalReadings(lexicon, head.morpheme, head, chosen).map(other => ({
     ...other,
     reading: other.reading + tail,
   }));

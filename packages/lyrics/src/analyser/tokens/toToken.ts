@@ -1,53 +1,32 @@
-import { furiganaOf } from '../../furigana';
-import { hasKanji, scriptOf, toHiragana, withoutBracketedKana } from '../../japanese';
+import { alignFurigana } from '../../furigana';
+import { hasKanjiOrDigit, getScript, toHiragana, withoutBracketedKana } from '../../japanese';
 import { isGrammar } from '../../lexicon';
-import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { is, type Context, type Piece } from '../morpheme';
 import type { AnalysedToken } from '../types';
 import { chooseHomophone } from './chooseHomophone';
-import { okuriganaOf } from '../readings/substitutes';
+import { getOkurigana } from '../readings/substitutes';
 import { doubtAbout } from './doubtAbout';
 import type { Word } from './groupWords';
 import type { NormalisedLine } from '../normalise';
-
-const MOST_LOOKS = 50;
 
 const asSung = (kana: string) =>
   /[ァ-ヴ〜]/.test(kana) ? toHiragana(kana).replaceAll('〜', 'ー') : kana;
 
 /** Kanji sound as the dictionary says, and kana as they are written: 届け〜 is とどけー. */
-export function soundOf({ morpheme, start, end, sung }: Piece, text: string): string {
+export function getSound({ morpheme, start, end, sung }: Piece, text: string): string {
   const written = text.slice(start, end);
   if (sung) return sung;
-  if (!hasKanji(written) && !/\d/.test(written)) return asSung(written);
+  if (!hasKanjiOrDigit(written)) return asSung(written);
   if (written === morpheme.spelling) return morpheme.reading;
-  const stem = morpheme.reading.slice(0, morpheme.reading.length - okuriganaOf(morpheme).length);
+  const stem = morpheme.reading.slice(0, morpheme.reading.length - getOkurigana(morpheme).length);
   return stem + asSung(/[ぁ-ゖァ-ヴー〜]*$/.exec(written)?.[0] ?? '');
 }
 
 /** How everything after the word's head sounds, including a trailing stretch mark. */
 function readEndings({ head, endings, end }: Word, text: string): string {
   if (end === head.end) return '';
-  const sounds = endings.reduce((sound, ending) => sound + soundOf(ending, text), '');
+  const sounds = endings.reduce((sound, ending) => sound + getSound(ending, text), '');
   return asSung(sounds + text.slice((endings.at(-1) ?? head).end, end));
-}
-
-/** By the word as written and sung. The same few forms of each word recur. */
-const looksOf = memoizePerMorpheme(
-  () => new Map<string, Pick<AnalysedToken, 'reading' | 'script' | 'furigana'>>(),
-);
-
-function lookOf(surface: string, reading: string, { morpheme }: Piece, { lexicon }: Context) {
-  const looks = looksOf(lexicon, morpheme);
-  const known = looks.get(surface);
-  if (known?.reading === reading) return known;
-  const look = {
-    reading,
-    script: scriptOf(withoutBracketedKana(surface)),
-    furigana: furiganaOf(surface, reading),
-  };
-  if (looks.size < MOST_LOOKS) looks.set(surface, look);
-  return look;
 }
 
 export function toToken(
@@ -61,12 +40,11 @@ export function toToken(
   const [charStart = 0, charEnd = 0] = [line.starts[head.start], line.ends[word.end - 1]];
   const surface = source.slice(charStart, charEnd);
   const tail = readEndings(word, text);
-  const reading = soundOf(head, text) + tail;
+  const reading = getSound(head, text) + tail;
 
   const match = chooseHomophone(head, context);
   const entry = match?.entry;
 
-  const { script, furigana } = lookOf(surface, reading, head, context);
   const token: AnalysedToken = {
     surface,
     lemma: entry?.lemma ?? head.morpheme.base,
@@ -74,12 +52,12 @@ export function toToken(
     lemmaReading: entry?.reading ?? head.morpheme.baseReading,
     meaningKo: entry?.meaningKo ?? '',
     jlpt: entry?.jlpt ?? 'none',
-    script,
+    script: getScript(line.inlineReadings.length ? withoutBracketedKana(surface) : surface),
     charStart,
     charEnd,
     isParticle: entry ? isGrammar(entry.pos) : is(head, /^助/),
-    furigana,
-    forms: [...(match?.forms ?? []), ...word.forms],
+    furigana: alignFurigana(surface, reading),
+    forms: match?.forms.length ? [...match.forms, ...word.forms] : word.forms,
   };
   const doubt = token.isParticle ? undefined : doubtAbout(head, match, tail, context);
   if (doubt) token.doubt = doubt;

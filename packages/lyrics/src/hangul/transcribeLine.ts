@@ -12,37 +12,44 @@ const ENDS_IN_HA = /^は$|(?:[はあわっ]|いろ|[こと]の)は$/;
 const INNER_WA = /(?<=[でてにとく])は(?=な[いくかけら]|あ[るりっ]|い[えけなら])/g;
 /** Sounds that lean on the syllable before them, as in 好き|って and 行く|ん|だ. */
 const LEANING = /^[っんーッンぁぃぅぇぉァィゥェォ]/;
-const OPENING_MARK = /[\p{Ps}\p{Pi}]$/u;
+const OPENING_MARK = /[\p{Ps}\p{Pi}"]$/u;
+const IRREGULAR_SPACE = /\s{2,}|[^\S ]/g;
 
-function sungKana({ surface, reading, isParticle }: SungToken): string {
+function getSungKana({ surface, reading, isParticle }: SungToken): string {
   const kana = reading || surface;
+  if (!/[はハへヘ]/.test(kana)) return kana;
   const phrase = surface.search(INNER_WA) < 0 ? kana : kana.replace(INNER_WA, 'わ');
   if (isParticle) return phrase.replace(/^[へヘ]/, 'え').replace(/[はハ](?=[ぁーっ]*$)/, 'わ');
   return surface.endsWith('は') && !ENDS_IN_HA.test(surface) ? phrase.replace(/は$/, 'わ') : phrase;
 }
 
-/** Whether the text so far ends in an opening bracket or quotation mark. */
-const opensQuote = (text: string) =>
-  OPENING_MARK.test(text) || (text.endsWith('"') && text.split('"').length % 2 === 0);
+/** Whether `line`, which ends in `lastPart`, ends in an opening bracket or quotation mark. */
+const opensQuote = (line: string, lastPart: string) =>
+  OPENING_MARK.test(lastPart) && (!lastPart.endsWith('"') || line.split('"').length % 2 === 0);
+
+/** The text between two tokens. */
+function getGap(text: string, start: number, end: number): string {
+  if (start >= end) return '';
+  const between = text.slice(start, end);
+  const gap = start > 0 ? between.replace(INLINE_READING, '') : between;
+  return /^[\p{sc=Latin}\p{Nd}\p{Ps}\p{Pi}]/u.test(gap) ? ` ${gap}` : gap;
+}
 
 /** The line as it is sung, in Hangul, spaced by phrase with each particle attached to its word. */
-export function hangulLine(text: string, tokens: SungToken[]): string {
+export function transcribeLine(text: string, tokens: SungToken[]): string {
   let line = '';
   let position = 0;
-
-  const appendGap = (end: number) => {
-    const between = text.slice(position, end);
-    const gap = position > 0 ? between.replace(INLINE_READING, '') : between;
-    line += /^[\p{sc=Latin}\p{Nd}\p{Ps}\p{Pi}]/u.test(gap) ? ` ${gap}` : gap;
-  };
-
+  let previousKana = '';
   for (const token of tokens) {
-    appendGap(token.charStart);
-    const kana = sungKana(token);
-    line += token.isParticle || LEANING.test(kana) || opensQuote(line) ? kana : ` ${kana}`;
+    const gap = getGap(text, position, token.charStart);
+    const kana = getSungKana(token);
+    line += gap;
+    const isAttached =
+      token.isParticle || LEANING.test(kana) || opensQuote(line, gap || previousKana);
+    line += isAttached ? kana : ` ${kana}`;
     position = token.charEnd;
+    previousKana = kana;
   }
-  appendGap(text.length);
-
-  return kanaToHangul(line).replace(/\s+/g, ' ').trim();
+  line += getGap(text, position, text.length);
+  return kanaToHangul(line).replace(IRREGULAR_SPACE, ' ').trim();
 }
