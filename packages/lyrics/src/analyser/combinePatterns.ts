@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 /**
  * One pattern that matches wherever any of `patterns` does, factored by first character for speed.

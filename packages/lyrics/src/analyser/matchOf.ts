@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { lookUp, type Match, type PartOfSpeech } from '../lexicon';
 import { memoizePerMorpheme } from './memoizePerMorpheme';
 import { POTENTIAL_VERB, type Morpheme } from './morpheme';

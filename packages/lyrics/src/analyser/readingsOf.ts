@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { hasKanji } from '../japanese';
 import { readLines, type Resources } from './analyseLines';
 import { GAP, type Piece } from './morpheme';

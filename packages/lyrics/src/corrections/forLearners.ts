@@ -1,5 +1,5 @@
 import type { LyricLine } from '@hansojeol/study';
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { AnalysedLine } from '../analyser/types';
 import { transcribeLine } from '../hangul';
 import { BRACKETED_KANA, bracketedKanaIn, withoutBracketedKana } from '../japanese';

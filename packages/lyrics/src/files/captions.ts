@@ -1,6 +1,6 @@
 import { Refusal } from '@hansojeol/study';
 import { decodeHTMLStrict } from 'entities';
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
 import { parseSync, type Cue } from 'subtitle';
 import { checkRowCount } from './limits';
 import { inTimeOrder, type FileLine, type Passage, type TimedPassage } from './passages';

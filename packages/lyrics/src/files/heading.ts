@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import { isCredit, isDebris } from './debris';
 import { languageOf } from './languages';
 import type { PlacedLine } from './passages';

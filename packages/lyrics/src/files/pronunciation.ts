@@ -1,4 +1,6 @@
-import { maxBy, meanBy, minBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { meanBy } from 'es-toolkit/math/meanBy';
+import { minBy } from 'es-toolkit/array/minBy';
 import { groupsOf, isJapanese, type Group, type Row } from './rows';
 import { ALIKE, likeness, spelledSound, writtenSound } from './sounds';
 

@@ -1,5 +1,5 @@
 import { checkUploadSize, field, Refusal } from '@hansojeol/study';
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { cleanText } from './cleanText';
 import { decodeText } from './decodeText';
 import { markEnglishCopies } from './englishCopies';

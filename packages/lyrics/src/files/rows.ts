@@ -1,4 +1,4 @@
-import { zip } from 'es-toolkit';
+import { zip } from 'es-toolkit/array/zip';
 import { cleanText } from './cleanText';
 import { isDebris, withoutOrnaments } from './debris';
 import { headingOf } from './heading';

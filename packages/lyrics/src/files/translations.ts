@@ -1,5 +1,8 @@
 import { Refusal } from '@hansojeol/study';
-import { groupBy, partition, uniq, zip } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { uniq } from 'es-toolkit/array/uniq';
+import { zip } from 'es-toolkit/array/zip';
 import { languageOf } from './languages';
 import type { SourceLine } from './passages';
 import { groupsOf, isJapanese, isKorean, type Group, type Row } from './rows';

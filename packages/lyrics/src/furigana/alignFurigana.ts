@@ -1,5 +1,5 @@
 import type { FuriganaSegment } from '@hansojeol/study';
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 import { hasKanjiOrDigit, KANJI, toHiragana, withoutBracketedKana } from '../japanese';
 import { splitByKanji } from './splitByKanji';
 

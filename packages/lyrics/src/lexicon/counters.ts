@@ -1,4 +1,5 @@
-import { mapValues, once } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { once } from 'es-toolkit/function/once';
 import { halfVoiced, hasKatakana, inKanji, readNumeral, valueOf, voiced } from '../japanese';
 import type { Lexicon } from './createLexicon';
 import type { LexiconEntry } from './entry';

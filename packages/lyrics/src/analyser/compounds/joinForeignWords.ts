@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { toHiragana } from '../../japanese';
 import { difficultyOf, type Lexicon, type LexiconEntry } from '../../lexicon';
 import { matchOf } from '../matchOf';

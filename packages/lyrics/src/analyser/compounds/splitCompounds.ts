@@ -1,5 +1,7 @@
 import { JLPT_LEVELS } from '@hansojeol/study';
-import { compact, minBy, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit/array/compact';
+import { minBy } from 'es-toolkit/array/minBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { cutsOf } from '../../furigana';
 import { hasKanji, hasKatakana, vowelOf, withVowel } from '../../japanese';
 import { difficultyOf, type Lexicon } from '../../lexicon';

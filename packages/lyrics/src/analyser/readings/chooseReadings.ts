@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { getKanjiReadings } from '../../furigana';
 import { hasKanji } from '../../japanese';
 import { difficultyOf } from '../../lexicon';

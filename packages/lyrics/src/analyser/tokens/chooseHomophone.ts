@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { hasKanji } from '../../japanese';
 import { isAffix, isGrammar, type Match } from '../../lexicon';
 import { matchOf } from '../matchOf';

@@ -1,5 +1,6 @@
 import type { Token } from '@hansojeol/study';
-import { uniq, uniqBy } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { getKanjiReadings } from '../../furigana';
 import { hasKanji, unvoiced } from '../../japanese';
 import {
