@@ -159,3 +159,27 @@ describe('doubts', () => {
     },
   );
 });
+
+describe('目 after a count', () => {
+  test.each([
+    'もう一度[目]を閉じて',
+    '何度[目]を閉じても',
+    '2度[目]をこすった',
+    'もう一回[目]を開けて',
+    '一人[目]を閉じる',
+    '幾度[目]が合っても',
+  ])('is the noun for eyes in %s', text => {
+    expect(marked(text)?.meaningKo).toMatch(/^눈/);
+  });
+
+  test('starts the verb in 何度目覚めても', () => {
+    expect(marked('何度[目覚めても]')?.lemma).toBe('目覚める');
+  });
+
+  test.each(['[何度目]の春', '[三度目]を数えた', '[二度目]がない', '2本[目]を開けた'])(
+    'stays ordinal in %s',
+    text => {
+      expect(marked(text)?.meaningKo).toMatch(/째/);
+    },
+  );
+});

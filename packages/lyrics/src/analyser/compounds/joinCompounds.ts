@@ -12,6 +12,7 @@ import {
   type Context,
   type Piece,
 } from '../morpheme';
+import { NON_ORDINAL_ME } from '../rules/counts';
 import { POTENTIAL } from '../rules/endings';
 import { joining } from '../step';
 import { listedEntry } from './listedEntry';
@@ -116,9 +117,16 @@ function couldStartWord(lead: string, last: Piece, { lexicon }: Context): boolea
   return hasKatakana(prefix) && lexicon.hasPrefix(toHiragana(prefix));
 }
 
+/** 何度 + 目 is not the listed 何度目 in 何度目を閉じても. */
+function endsInNonOrdinalMe({ last }: Run, { text }: Context): boolean {
+  NON_ORDINAL_ME.lastIndex = last.end;
+  return NON_ORDINAL_ME.test(text);
+}
+
 /** Joins the longest run of pieces that the lexicon or the dictionary lists as one word. */
 export const joinCompounds = joining(/../, (pieces, index, context) => {
   for (const run of runsAt(pieces, index, (lead, last) => couldStartWord(lead, last, context))) {
+    if (endsInNonOrdinalMe(run, context)) continue;
     const joined =
       asInflected(run, context) ??
       joinPotentialVerb(run, context) ??

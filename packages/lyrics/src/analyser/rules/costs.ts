@@ -1,3 +1,5 @@
+import { NON_ORDINAL_ME } from './counts';
+
 /**
  * IPADIC learnt its costs from newspapers. The first row that matches a morpheme's description
  * adds to its cost. `exception` is tested at the morpheme's end offset and waives the cost, so a
@@ -67,6 +69,8 @@ export const COSTS_IN_SONGS: [description: RegExp, cost: number, exception?: Reg
   [/^先に 副詞/, Infinity, /(?<!の先に)/y],
   [/^のに 助詞/, Infinity, /(?!は[^ぁ-ゖ])/y],
   [/^千 /, 5000, /(?!切[らりるれっ])/y],
+  // The 目 of 何度目を閉じても means eyes.
+  [/^(\S{0,3}[度回人]目 |目 名詞,接尾)/, Infinity, new RegExp(`(?!${NON_ORDINAL_ME.source})`, 'y')],
   // 長すぎる has meanings as 長い + すぎる; listed compounds are joined again later.
   [/ 動詞,自立.* \S+[す過]ぎる$/, 6000],
   // 出し is a form of 出す; the literary past of 出る is 出でし.
