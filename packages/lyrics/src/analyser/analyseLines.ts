@@ -77,7 +77,7 @@ export function analyseLines(
   return new Map(
     states.map(({ source, line, context, pieces }) => [
       source,
-      groupWords(pieces).map(word => toToken(word, source, line, context)),
+      groupWords(pieces, context.lexicon).map(word => toToken(word, source, line, context)),
     ]),
   );
 }

@@ -17,8 +17,11 @@ export interface Lexicon {
 
 const NO_ENTRIES: LexiconEntry[] = [];
 
+/** An estimate, which saves growing the trie while loading. */
+const NODES_PER_ENTRY = 4;
+
 function indexEntries(entries: LexiconEntry[]) {
-  const trie = createTrie();
+  const trie = createTrie(NODES_PER_ENTRY * entries.length);
   // A key's value is its index in both arrays. Index 0 stands for every key without entries.
   const bySpelling = [NO_ENTRIES];
   const byReading = [NO_ENTRIES];

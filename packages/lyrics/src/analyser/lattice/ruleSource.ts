@@ -1,4 +1,5 @@
-import { createTrie, hasPrefix, insertKey } from '../../dictionary/trie';
+import { buildStringSet, hasString } from '../../dictionary/stringSet';
+import { hasPrefix } from '../../dictionary/trie';
 import { describe, uninflected, type Candidate } from '../morpheme';
 import { CONTRACTIONS } from '../rules/contractions';
 import { EXTRA, EXTRA_ENDINGS, EXTRA_FINAL_PARTICLES } from '../rules/extraEndings';
@@ -45,10 +46,9 @@ export function createRuleSource(ipadic: Source): Source {
     });
   }
 
-  const prefixes = createTrie();
-  for (const spelling of bySpelling.keys()) insertKey(prefixes, spelling);
+  const spellings = buildStringSet(bySpelling.keys());
   return {
-    hasPrefix: prefix => hasPrefix(prefixes, prefix),
-    spelled: spelling => (hasPrefix(prefixes, spelling) && bySpelling.get(spelling)) || [],
+    hasPrefix: prefix => hasPrefix(spellings, prefix),
+    spelled: spelling => (hasString(spellings, spelling) && bySpelling.get(spelling)) || [],
   };
 }

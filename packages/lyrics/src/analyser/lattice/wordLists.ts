@@ -1,5 +1,5 @@
 import type { Dictionary } from '../../dictionary';
-import { createTrie, findNode, getValue, insertKey, setValue } from '../../dictionary/trie';
+import { buildStringSet, hasString } from '../../dictionary/stringSet';
 import { hasHiragana, hasKanji, vowelOf, withModernKanji } from '../../japanese';
 import {
   difficultyOf,
@@ -49,15 +49,15 @@ const mayBeInKana = (entry: LexiconEntry) =>
 
 /** Whether some verb or adjective is this plus an ending of one or two kana. */
 function createStemTest(entries: LexiconEntry[]): WordList['hasStem'] {
-  const stems = createTrie();
-  const addStem = (stem: string) => setValue(stems, insertKey(stems, stem), 1);
+  const stems: string[] = [];
   for (const entry of entries.filter(({ pos }) => inflects(pos))) {
     for (const spelling of [entry.reading, ...spellingsOf(entry).map(withModernKanji)]) {
-      addStem(spelling.slice(0, -1));
-      if (entry.pos !== 'godan') addStem(spelling.slice(0, -2));
+      stems.push(spelling.slice(0, -1));
+      if (entry.pos !== 'godan') stems.push(spelling.slice(0, -2));
     }
   }
-  return stem => getValue(stems, findNode(stems, stem)) === 1;
+  const stemSet = buildStringSet(stems);
+  return stem => hasString(stemSet, stem);
 }
 
 const priceEntry = (spelling: string, entry: LexiconEntry): PricedWord => ({

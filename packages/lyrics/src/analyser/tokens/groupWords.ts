@@ -1,4 +1,5 @@
-import { memoize } from 'es-toolkit/function/memoize';
+import type { Lexicon } from '../../lexicon';
+import { memoizePerMorpheme } from '../memoizePerMorpheme';
 import { GAP, is, type Piece } from '../morpheme';
 import {
   AFTER_ELIDED_IRU,
@@ -27,8 +28,16 @@ export interface Word {
 const TRAILING_SOUND = /^[ー〜っッぁぃぅぇぉァィゥェォ]+$/;
 const COPULA = /特殊・(ダ|デス)/;
 
-function getEndingName(last: Piece, next: Piece): string | undefined {
-  const { spelling, base, tag, conjugation } = next.morpheme;
+const findEndingName = memoizePerMorpheme((_, { spelling, base, tag, conjugation }) => {
+  const kind = `${spelling} ${conjugation}`;
+  return (
+    SPECIAL_ENDINGS.find(([pattern]) => pattern.test(kind))?.[1] ??
+    ENDINGS.find(([pattern, names]) => names.has(base) && pattern.test(tag))?.[1].get(base)
+  );
+});
+
+function getEndingName(last: Piece, next: Piece, lexicon: Lexicon): string | undefined {
+  const { spelling, base, conjugation } = next.morpheme;
   if (!last.morpheme.form) {
     const takesIn =
       is(last, /^名詞,(形容動詞語幹|接尾,助動詞語幹)/) && is(next, /^助動詞|副詞化|接尾/);
@@ -37,16 +46,12 @@ function getEndingName(last: Piece, next: Piece): string | undefined {
   if (conjugation === EXTRA) return EXTRA_ENDINGS.find(([ending]) => ending === spelling)?.[1];
   if (base === 'う' && COPULA.test(last.morpheme.conjugation)) return '추측';
   // ませんでした and ずに add no step of their own.
-  if (['んでし', 'ずに'].includes(last.morpheme.spelling + spelling)) return '';
+  const pair = last.morpheme.spelling + spelling;
+  if (pair === 'んでし' || pair === 'ずに') return '';
   if (last.morpheme.spelling === 'ない' && spelling === 'で' && is(last, /^助動詞/))
     return CONNECTIVE;
   if (base === 'ない' && last.morpheme.form === '連用テ接続') return NEGATIVE;
-  const kind = `${spelling} ${conjugation}`;
-  const special = SPECIAL_ENDINGS.find(([pattern]) => pattern.test(kind));
-  return (
-    special?.[1] ??
-    ENDINGS.find(([pattern, names]) => names.has(base) && pattern.test(tag))?.[1].get(base)
-  );
+  return findEndingName(lexicon, next.morpheme);
 }
 
 /** られる is passive or potential. It is nearly always potential when denied, and always without its ら. */
@@ -62,13 +67,18 @@ function passiveName(last: Piece, next: Piece, after?: Piece): string {
 }
 
 /** Adds the piece to the word if it is one of its endings. */
-function attachEnding(word: Word, next: Piece, after?: Piece): boolean {
+function attachEnding(
+  word: Word,
+  next: Piece,
+  after: Piece | undefined,
+  lexicon: Lexicon,
+): boolean {
   const last = word.endings.at(-1) ?? word.head;
   const { base } = next.morpheme;
   const isAfterTe = word.forms.at(-1) === CONNECTIVE;
   const helper = isAfterTe && AFTER_TE.get(base);
   const elided = isAfterTe && is(next, /^助動詞/) && AFTER_ELIDED_IRU.get(next.morpheme.spelling);
-  const name = helper || elided || getEndingName(last, next);
+  const name = helper || elided || getEndingName(last, next, lexicon);
   if (name === undefined) return false;
   if (helper || elided) word.forms.pop();
   if (elided) word.forms.push(PROGRESSIVE);
@@ -77,26 +87,27 @@ function attachEnding(word: Word, next: Piece, after?: Piece): boolean {
   return true;
 }
 
-const finalFormName = memoize(
-  (kind: string) => FINAL_FORMS.find(([pattern]) => pattern.test(kind))?.[1],
-);
+const findFinalFormName = memoizePerMorpheme((_, { tag, form }) => {
+  const kind = `${tag} ${form}`;
+  return FINAL_FORMS.find(([pattern]) => pattern.test(kind))?.[1];
+});
 
 /** Gathers morphemes into words, names the steps of each inflection and leaves the gaps out. */
-export function groupWords(pieces: Piece[]): Word[] {
+export function groupWords(pieces: Piece[], lexicon: Lexicon): Word[] {
   const words: Word[] = [];
   pieces.forEach((piece, index) => {
     const word = words.at(-1);
     const continues =
       word?.end === piece.start &&
       (TRAILING_SOUND.test(piece.morpheme.spelling) ||
-        attachEnding(word, piece, pieces[index + 1]));
+        attachEnding(word, piece, pieces[index + 1], lexicon));
     if (continues) word.end = piece.end;
     else if (piece.morpheme.tag !== GAP)
       words.push({ head: piece, endings: [], end: piece.end, forms: [] });
   });
   for (const { head, endings, forms } of words) {
-    const { tag, form } = (endings.at(-1) ?? head).morpheme;
-    const name = form && finalFormName(`${tag} ${form}`);
+    const { morpheme } = endings.at(-1) ?? head;
+    const name = morpheme.form && findFinalFormName(lexicon, morpheme);
     if (name) forms.push(name);
   }
   return words;

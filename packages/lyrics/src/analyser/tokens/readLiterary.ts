@@ -11,12 +11,16 @@ const CLASSICAL_PHRASE = /いざ|んと(す|し|欲)|んが(ため|為)|んば�
 /** Classical words that are spelled like a modern form. They count only before a noun. */
 const LOOKALIKES = new Map([['います', '在す']]);
 
+const countLinesWithForm = (lines: Line[], form: RegExp) =>
+  lines.filter(({ tokens }) => tokens.some(({ forms }) => forms.some(name => form.test(name))))
+    .length;
+
 function isClassical(lines: Line[]): boolean {
-  const having = (form: RegExp) =>
-    lines.filter(({ tokens }) => tokens.some(({ forms }) => forms.some(name => form.test(name))))
-      .length;
-  const classical = having(/^(?!부정).*\(문어\)/);
-  return classical >= lines.length / 6 && classical > 2 * having(/^(과거|진행·상태|희망)$/);
+  const classicalCount = countLinesWithForm(lines, /^(?!부정).*\(문어\)/);
+  return (
+    classicalCount >= lines.length / 6 &&
+    classicalCount > 2 * countLinesWithForm(lines, /^(과거|진행·상태|희망)$/)
+  );
 }
 
 function reread(
