@@ -3,7 +3,7 @@ import { pipeline } from 'node:stream/promises';
 import { loadAnalyser, refuseOversized, type Analyser } from '@hansojeol/lyrics/analyser';
 import { decodeText, readLyrics, type SourceLine } from '@hansojeol/lyrics/files';
 import { Refusal, SONG_LIMITS } from '@hansojeol/study';
-import { chunk } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
 
 const MOST_RAW_LINES = 100_000;
 const MOST_MEGABYTES = 100;
