@@ -16,7 +16,7 @@ import { normalise, type NormalisedLine } from './normalise';
 import { reinterpret } from './readings/reinterpret';
 import { splitCompounds } from './compounds/splitCompounds';
 import type { Step } from './step';
-import { toToken } from './tokens/toToken';
+import { createToken } from './tokens/createToken';
 import type { AnalysedToken } from './types';
 
 export interface Resources {
@@ -77,7 +77,7 @@ export function analyseLines(
   return new Map(
     states.map(({ source, line, context, pieces }) => [
       source,
-      groupWords(pieces, context.lexicon).map(word => toToken(word, source, line, context)),
+      groupWords(pieces, context.lexicon).map(word => createToken(word, source, line, context)),
     ]),
   );
 }

@@ -14,7 +14,7 @@ import {
 } from './lattice/wordLists';
 import { createWordSource } from './lattice/wordSource';
 import { refuseOversized } from './limits';
-import { readingsOf } from './readingsOf';
+import { listReadings } from './listReadings';
 import { readLiterary } from './tokens/readLiterary';
 import type { Analyser } from './types';
 
@@ -56,7 +56,7 @@ export async function loadAnalyser(): Promise<Analyser> {
     readingsOf(name) {
       const text = name.normalize('NFC');
       refuseOversized([text]);
-      return readingsOf(text, shipped);
+      return listReadings(text, shipped);
     },
   };
 }

@@ -94,6 +94,7 @@ function prunePaths(path: Path | undefined, maxCost: number): Path | undefined {
   return path.cost <= maxCost ? path : path.sibling;
 }
 
+/** An integer, which is `MAX_COST` where the candidate is ruled out. */
 function getSurcharge({ surcharge }: Candidate, text: string, end: number): number {
   if (!surcharge) return 0;
   surcharge.exception.lastIndex = end;

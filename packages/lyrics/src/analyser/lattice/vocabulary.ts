@@ -83,7 +83,7 @@ function addPrefix({ source, trie, contenders }: Vocabulary, parent: number, uni
   const candidates = source.spelled(prefix);
   if (candidates.length) {
     setValue(trie, node, contenders.length);
-    contenders.push(linkContenders(candidates.sort(compareCosts)));
+    contenders.push(linkContenders(candidates.toSorted(compareCosts)));
   }
   return node;
 }

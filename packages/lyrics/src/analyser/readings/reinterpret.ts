@@ -6,6 +6,7 @@ import { describe, replaceMorpheme, type Morpheme, type Piece } from '../morphem
 import { REINTERPRETATIONS } from '../rules/reinterpretations';
 import { surroundings, type Step } from '../step';
 
+/** Most morphemes match no rule, which one pattern tells quickly. */
 const HAS_RULE = combinePatterns(REINTERPRETATIONS.map(({ from }) => from));
 
 const findRules = memoizePerMorpheme((lexicon, morpheme) => {

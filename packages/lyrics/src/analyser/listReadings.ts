@@ -3,14 +3,14 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { hasKanji } from '../japanese';
 import { readLines, type Resources } from './analyseLines';
 import { GAP, type Piece } from './morpheme';
-import { getSound } from './tokens/toToken';
+import { getSound } from './tokens/createToken';
 
 const MOST_READINGS = 4;
 /** Dearer than this, a reading is known only to JMdict, and as a rare one. */
 const RARE = 13_000;
 
 /** The likeliest reading, then those that differ from it in one word. */
-export function readingsOf(source: string, resources: Resources): string[] {
+export function listReadings(source: string, resources: Resources): string[] {
   const [state] = readLines([source], resources);
   if (!state) return [];
   const { line, pieces } = state;

@@ -29,7 +29,7 @@ function readEndings({ head, endings, end }: Word, text: string): string {
   return asSung(sounds + text.slice((endings.at(-1) ?? head).end, end));
 }
 
-export function toToken(
+export function createToken(
   word: Word,
   source: string,
   line: NormalisedLine,
