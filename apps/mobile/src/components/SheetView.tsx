@@ -1,17 +1,26 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetScrollView,
-  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useCallback, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import {
+  createContext,
+  use,
+  useCallback,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SheetBackdrop } from './SheetBackdrop';
 import { Text } from './Text';
 
 const SLIDE_ANIMATION = { duration: 280, easing: Easing.out(Easing.cubic) };
 const MIN_TOP_MARGIN = 24;
+/** This much of the content is visible in the first frame, before it has been measured. */
+const INITIAL_HEIGHT = 88;
 
 export interface SheetContent {
   title: string;
@@ -24,14 +33,21 @@ export interface SheetContent {
   children: ReactNode;
 }
 
+// A context instead of children, so that new content does not render BottomSheet again.
+const ContentContext = createContext<SheetContent | undefined>(undefined);
+
 const Background = ({ style }: BottomSheetBackgroundProps) => (
   <View style={style} className="rounded-t-sheet bg-surface" />
 );
 
 const Handle = () => <View className="mb-3 mt-2 h-1 w-9 self-center rounded-full bg-outline" />;
 
-function Dialog({ title, hidesTitle, onClose, children }: SheetContent) {
+function Dialog() {
+  const content = use(ContentContext);
   const { bottom } = useSafeAreaInsets();
+  if (!content) return <View style={{ height: INITIAL_HEIGHT }} />;
+
+  const { title, hidesTitle, onClose, children } = content;
   return (
     <View
       role="dialog"
@@ -50,54 +66,58 @@ function Dialog({ title, hidesTitle, onClose, children }: SheetContent) {
   );
 }
 
-/** A BottomSheet stays off screen until it has measured its content, and then slides in. */
-export function SheetView({ content }: { content?: SheetContent }) {
-  const safeArea = useSafeAreaInsets();
-  const isOpen = content !== undefined;
-  const topInset = content?.topInset ?? 0;
+const scrollableDialog = (
+  <BottomSheetScrollView>
+    <Dialog />
+  </BottomSheetScrollView>
+);
 
-  const renderBackdrop = useCallback(
-    ({ style, ...props }: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        style={[style, { top: topInset }]}
-        opacity={0.55}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        accessibilityLabel="닫기"
-        accessibilityHint="창을 닫아요"
-      />
-    ),
-    [topInset],
-  );
+/** Good for one opening. Until it has `content`, it waits below the window. */
+export function SheetView({ content }: { content?: SheetContent }) {
+  const bottomSheet = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const safeArea = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [isDismissed, setDismissed] = useState(false);
+  const handleClose = useCallback(() => setDismissed(true), []);
+
+  useLayoutEffect(() => {
+    if (isDismissed) content?.onClose();
+  }, [isDismissed, content]);
 
   return (
     <View
       collapsable={false}
-      accessibilityViewIsModal={isOpen}
-      pointerEvents={isOpen ? 'box-none' : 'none'}
+      accessibilityViewIsModal={content !== undefined}
+      pointerEvents="box-none"
       className="absolute inset-0"
-      style={{ opacity: isOpen ? 1 : 0 }}
+      style={{ transform: [{ translateY: content ? 0 : window.height }] }}
     >
-      <BottomSheet
-        enablePanDownToClose
-        topInset={topInset || safeArea.top + MIN_TOP_MARGIN}
-        animationConfigs={SLIDE_ANIMATION}
-        backdropComponent={isOpen ? renderBackdrop : undefined}
-        backgroundComponent={Background}
-        handleComponent={Handle}
-        // Otherwise a screen reader treats the whole sheet as one slider.
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        onClose={content?.onClose}
-      >
-        {content && (
-          <BottomSheetScrollView>
-            <Dialog {...content} />
-          </BottomSheetScrollView>
-        )}
-      </BottomSheet>
+      {content && (
+        <SheetBackdrop
+          topInset={content.topInset}
+          animatedIndex={animatedIndex}
+          onPress={() => bottomSheet.current?.forceClose()}
+        />
+      )}
+      <ContentContext value={content}>
+        <BottomSheet
+          ref={bottomSheet}
+          enablePanDownToClose
+          animatedIndex={animatedIndex}
+          topInset={content?.topInset || safeArea.top + MIN_TOP_MARGIN}
+          animationConfigs={SLIDE_ANIMATION}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          // Otherwise a screen reader treats the whole sheet as one slider.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          onClose={handleClose}
+        >
+          {scrollableDialog}
+        </BottomSheet>
+      </ContentContext>
     </View>
   );
 }
