@@ -1,5 +1,6 @@
 import type { ColorRole } from '@hansojeol/design/tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { usePalette } from '../theme/ThemeProvider';
 
 export type Glyph = LucideIcon;
@@ -11,9 +12,9 @@ interface Props {
   fill?: ColorRole;
 }
 
-export function Icon({ glyph: Shape, size = 22, tone = 'ink', fill }: Props) {
+export const Icon = memo(function Icon({ glyph: Shape, size = 22, tone = 'ink', fill }: Props) {
   const palette = usePalette();
   return (
     <Shape aria-hidden size={size} color={palette[tone]} fill={fill ? palette[fill] : 'none'} />
   );
-}
+});

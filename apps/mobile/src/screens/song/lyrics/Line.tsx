@@ -84,13 +84,14 @@ export const Line = memo(function Line(props: Props) {
               <LyricWord
                 key={key}
                 token={token}
+                lineIndex={lineIndex}
                 before={before}
                 after={after}
                 look={look}
                 isMarked={marked.includes(token)}
                 showsReading={annotated.includes(token)}
-                onTap={() => onTap({ lineIndex, token })}
-                onLongPress={() => onLongPress({ lineIndex, token })}
+                onTap={onTap}
+                onLongPress={onLongPress}
               />
             ) : (
               <Plain key={key} text={before} style={look.styles.base} />

@@ -1,30 +1,33 @@
-import type { Token } from '@hansojeol/study';
+import type { Token, WordPlace } from '@hansojeol/study';
+import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
 import type { LyricLook } from './useLyricLook';
 
 const LONG_PRESS_MS = 350;
-const MOST_SCALING = 1.6;
+const MAX_FONT_SCALE = 1.6;
 
 interface Props {
   token: Token;
+  lineIndex: number;
   before: string;
   after: string;
   look: LyricLook;
   isMarked: boolean;
   showsReading: boolean;
-  onTap(): void;
-  onLongPress(): void;
+  onTap(word: WordPlace): void;
+  onLongPress(word: WordPlace): void;
 }
 
 export const Plain = ({ text, style }: { text: string; style: Text['props']['style'] }) =>
   text !== '' && (
-    <Text maxFontSizeMultiplier={MOST_SCALING} style={style}>
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} style={style}>
       {text}
     </Text>
   );
 
-export function LyricWord({
+export const LyricWord = memo(function LyricWord({
   token,
+  lineIndex,
   before,
   after,
   look,
@@ -43,8 +46,8 @@ export function LyricWord({
       role="button"
       aria-label={label.filter(Boolean).join(', ')}
       delayLongPress={LONG_PRESS_MS}
-      onPress={onTap}
-      onLongPress={onLongPress}
+      onPress={() => onTap({ lineIndex, token })}
+      onLongPress={() => onLongPress({ lineIndex, token })}
       style={styles.word}
     >
       {({ pressed }) => {
@@ -73,4 +76,4 @@ export function LyricWord({
       }}
     </Pressable>
   );
-}
+});

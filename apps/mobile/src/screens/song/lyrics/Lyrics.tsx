@@ -9,21 +9,20 @@ import { Line, type LineHandlers } from './Line';
 import { useFollowing } from './useFollowing';
 import { useLyricLook } from './useLyricLook';
 
-const LINES_AT_A_TIME = 6;
-const BREATH_MS = 30;
+const LINE_BATCH_SIZE = 4;
+const BATCH_DELAY_MS = 16;
 
-/** A screenful first, and the rest between taps. Following the video needs every line's height. */
-function useLinesShown(total: number) {
-  const [shown, setShown] = useState(LINES_AT_A_TIME);
+/** Mounts the lines in batches. All are mounted in the end, since scrolling needs their heights. */
+function useMountedLineCount(lineCount: number) {
+  const [mountedCount, setMountedCount] = useState(LINE_BATCH_SIZE);
   useEffect(() => {
-    if (shown >= total) return;
-    const timer = setTimeout(
-      () => startTransition(() => setShown(shown + LINES_AT_A_TIME)),
-      BREATH_MS,
-    );
+    if (mountedCount >= lineCount) return;
+    const mountNextBatch = () =>
+      startTransition(() => setMountedCount(mountedCount + LINE_BATCH_SIZE));
+    const timer = setTimeout(mountNextBatch, BATCH_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [shown, total]);
-  return shown;
+  }, [mountedCount, lineCount]);
+  return mountedCount;
 }
 
 interface Props extends LineHandlers {
@@ -33,7 +32,7 @@ interface Props extends LineHandlers {
 
 export const Lyrics = memo(function Lyrics({ song, sungLine, onPlayLine, ...onWord }: Props) {
   const look = useLyricLook();
-  const shown = useLinesShown(song.lines.length);
+  const mountedLineCount = useMountedLineCount(song.lines.length);
   const { isPaused, resume, scrollProps, onOverviewLayout, onLineHeight } = useFollowing(
     sungLine,
     Boolean(onPlayLine),
@@ -53,7 +52,7 @@ export const Lyrics = memo(function Lyrics({ song, sungLine, onPlayLine, ...onWo
         <View onLayout={onOverviewLayout} className="pb-2">
           <SongOverview song={song} />
         </View>
-        {song.lines.slice(0, shown).map((line, index) => (
+        {song.lines.slice(0, mountedLineCount).map((line, index) => (
           <Line
             key={index}
             songId={song.id}
