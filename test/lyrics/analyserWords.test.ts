@@ -168,6 +168,7 @@ describe('目 after a count', () => {
     'もう一回[目]を開けて',
     '一人[目]を閉じる',
     '幾度[目]が合っても',
+    '今度[目]を見て話そう',
   ])('is the noun for eyes in %s', text => {
     expect(marked(text)?.meaningKo).toMatch(/^눈/);
   });

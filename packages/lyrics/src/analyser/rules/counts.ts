@@ -19,9 +19,10 @@ export const COUNTS_BY_CONTEXT = new Map([
 /**
  * Matches at the end offset of a 目 that follows a count and is no ordinal suffix, because its
  * predicate is about the eyes (もう一度目を閉じて) or it starts a verb (何度目覚めても).
+ * 今度 and 毎回 never take the suffix.
  */
 export const NON_ORDINAL_ME = new RegExp(
-  `(?<=[\\d一二三四五六七八九十百千万何幾今毎][度回人]目)(?:${[
+  `(?<=[今毎][度回]目)|(?<=[\\d一二三四五六七八九十百千万何幾][度回人]目)(?:${[
     'を(?:[閉開瞑覚醒伏逸背凝擦細奪覆疑]|合わ|向け|塞[がぎぐげい]|見開|見つめ)',
     'を(?:と[じざ]|あ[けわ]|ひら[かきくけい]|つ[ぶむ]|さま|ふ[せさ]|そ[らむ]|こ[らす])',
     'が(?:[覚醒眩]|合[わいうえっ]|さめ|あ[うえ]|くら|離せ)',
