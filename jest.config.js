@@ -12,5 +12,6 @@ export default {
   setupFilesAfterEnv: ['./test/screens/support/setup.ts'],
   transform: { '\\.(m?js|tsx?)$': ['babel-jest', { configFile: './apps/mobile/babel.config.js' }] },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')})/)`],
-  testTimeout: 120_000,
+  // With an empty cache, the first test also compiles every module that it loads.
+  testTimeout: 300_000,
 };

@@ -33,6 +33,8 @@ export async function buildBundle(platform: Platform): Promise<Bundle> {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Gradle and Xcode also give Hermes unminified source.
+    '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${path}`,
     `--sourcemap-output=${path}.map`,

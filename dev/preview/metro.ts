@@ -35,7 +35,7 @@ export async function releaseScript(): Promise<string> {
     entry,
     platform: 'web',
     dev: false,
-    minify: true,
+    minify: false,
   });
   return code;
 }
