@@ -1,5 +1,5 @@
 import { daysBetween, type LocalDate, type ReviewItem } from '@hansojeol/study';
-import { useDeferredValue, useRef } from 'react';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { MarkedWordRow } from '../../components/MarkedWordRow';
@@ -18,7 +18,7 @@ function noteOn({ state, dueDate }: ReviewItem, today: LocalDate) {
   return state === 'known' ? `외웠어요\n${when}` : when;
 }
 
-const renderRemoveAction = () => (
+const removalStrip = () => (
   <View aria-hidden className="w-32 items-center justify-center bg-danger">
     <Text variant="label" tone="action-label">
       {REMOVE.label}
@@ -29,39 +29,32 @@ const renderRemoveAction = () => (
 export function RemovableWord({ item, songId }: { item: ReviewItem; songId: string }) {
   const dispatch = useAppDispatch();
   const today = useAppSelector(selectDate);
-  const swipeable = useRef<SwipeableMethods>(null);
-  // A Swipeable takes longer to mount than its row, so the row is painted first.
-  const isSwipeReady = useDeferredValue(true, false);
+  const row = useRef<SwipeableMethods>(null);
 
-  function removeWord() {
+  function remove() {
     const others = item.songIds.length - 1;
     const message =
       others > 0 ? `복습에서 뺐어요. 다른 단어장 ${others}곳에서도 빠져요.` : '복습에서 뺐어요.';
     dispatch(withUndo(unmarkWord(item.lemma, item.songIds), message));
     // The list hands this same row to another word.
-    swipeable.current?.reset();
+    row.current?.reset();
   }
-
-  const wordRow = (
-    <MarkedWordRow
-      item={item}
-      songId={songId}
-      note={noteOn(item, today)}
-      tone={item.state !== 'suspended' && item.dueDate <= today ? 'action' : 'faint'}
-      accessibilityActions={[REMOVE]}
-      onAccessibilityAction={removeWord}
-    />
-  );
-  if (!isSwipeReady) return wordRow;
 
   return (
     <Swipeable
-      ref={swipeable}
-      renderRightActions={renderRemoveAction}
+      ref={row}
+      renderRightActions={removalStrip}
       overshootRight={false}
-      onSwipeableOpen={removeWord}
+      onSwipeableOpen={remove}
     >
-      {wordRow}
+      <MarkedWordRow
+        item={item}
+        songId={songId}
+        note={noteOn(item, today)}
+        tone={item.state !== 'suspended' && item.dueDate <= today ? 'action' : 'faint'}
+        accessibilityActions={[REMOVE]}
+        onAccessibilityAction={remove}
+      />
     </Swipeable>
   );
 }
