@@ -1,22 +1,20 @@
-import { readFile, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { loadAnalyser, refuseOversized, type Analyser } from '@hansojeol/lyrics/analyser';
 import { decodeText, readLyrics, type SourceLine } from '@hansojeol/lyrics/files';
-import { Refusal, SONG_LIMITS } from '@hansojeol/study';
+import { BYTES_PER_MEGABYTE, Refusal, SONG_LIMITS } from '@hansojeol/study';
 import { chunk } from 'es-toolkit/array/chunk';
+import { readInput } from './readInput';
 
 const MOST_RAW_LINES = 100_000;
-const MOST_MEGABYTES = 100;
+const MAX_MEGABYTES = 100;
+const MAX_BYTES = MAX_MEGABYTES * BYTES_PER_MEGABYTE;
 
 async function readBytes(file: string): Promise<Uint8Array> {
-  const refuse = (cause: unknown) => {
-    throw new Refusal('not_found', `${file} 파일을 열 수 없어요.`, { cause });
-  };
-  const { size } = await stat(file).catch(refuse);
-  if (size > MOST_MEGABYTES * 2 ** 20) {
-    throw new Refusal('too_large', `${MOST_MEGABYTES}MB가 넘는 파일은 분석할 수 없어요.`);
+  const bytes = await readInput(file, MAX_BYTES);
+  if (bytes.length > MAX_BYTES) {
+    throw new Refusal('too_large', `${MAX_MEGABYTES}MB가 넘는 파일은 분석할 수 없어요.`);
   }
-  return readFile(file).catch(refuse);
+  return bytes;
 }
 
 function rawLines(bytes: Uint8Array): SourceLine[] {
