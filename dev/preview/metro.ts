@@ -29,13 +29,13 @@ const config = mergeConfig(getDefaultConfig(MOBILE), {
 });
 
 /** The preview's script as a release build, for tests and benchmarks. */
-export async function releaseScript(): Promise<string> {
+export async function buildReleaseScript(minify: boolean): Promise<string> {
   const entry = join(REPOSITORY, `${ENTRY}.tsx`);
   const { code } = await Metro.runBuild(config, {
     entry,
     platform: 'web',
     dev: false,
-    minify: false,
+    minify,
   });
   return code;
 }

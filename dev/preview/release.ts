@@ -6,13 +6,13 @@ const SCRIPT = new URL('preview.js', FOLDER);
 const STYLES = new URL('preview.css', FOLDER);
 
 /** Builds once to disk, where every test process can read it. */
-export async function buildRelease() {
-  const [{ releaseScript }, { previewStyles }] = [
+export async function buildRelease({ minify }: { minify: boolean }) {
+  const [{ buildReleaseScript }, { previewStyles }] = [
     await import('./metro'),
     await import('./styles'),
   ];
   await mkdir(FOLDER, { recursive: true });
-  await writeFile(SCRIPT, await releaseScript());
+  await writeFile(SCRIPT, await buildReleaseScript(minify));
   await writeFile(STYLES, await previewStyles());
 }
 
