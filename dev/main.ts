@@ -4,7 +4,7 @@ import { codeIn } from './inbox';
 import { localKakao } from './localKakao';
 import { startLocalServer } from './localServer';
 import { SAMPLE_EDITOR, SAMPLE_LEARNER } from './logins';
-import { watchScript } from './preview/metro';
+import { buildScript } from './preview/script';
 import { servePreview } from './preview/site';
 import { previewStyles } from './preview/styles';
 import { seedSamples } from './samples/seed';
@@ -20,8 +20,8 @@ await runCommand(async () => {
     onMessage: message => console.log(`Sign-in code for ${message.to}: ${codeIn(message)}`),
   });
 
-  console.log('Preparing the samples and the preview. The first start takes about a minute.');
-  const script = await watchScript();
+  console.log('Preparing the samples and the preview…');
+  const script = () => buildScript('development');
   await Promise.all([
     script(),
     seedSamples(server.services, Intl.DateTimeFormat().resolvedOptions().timeZone),

@@ -3,8 +3,8 @@ import { join } from 'node:path';
 import { faces, fontFiles } from '@hansojeol/design/tokens';
 import postcss from 'postcss';
 import tailwind from 'tailwindcss';
-import { MOBILE } from './metro';
 
+const MOBILE = join(import.meta.dirname, '../../apps/mobile');
 const HANGUL = 'unicode-range: U+1100-11FF, U+3130-318F, U+AC00-D7A3;';
 
 const fontFace = (family: string, face: string, more = '') =>
