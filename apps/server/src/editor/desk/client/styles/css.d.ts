@@ -1,0 +1,2 @@
+// esbuild bundles the imported stylesheets.
+declare module '*.css';
