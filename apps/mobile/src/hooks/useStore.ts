@@ -1,8 +1,9 @@
 import type { SettingName, Settings } from '@hansojeol/study';
-import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useRef, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { changeSetting } from '../store/actions/settings';
+import { stopAll } from '../store/background/watch';
 import { selectSettings } from '../store/selectors/account';
 import { filtersChanged, type Filters } from '../store/slices/filters';
 import type { AppStore, RootState } from '../store/store';
@@ -12,14 +13,22 @@ export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
 export const useAppSelector = useSelector.withTypes<RootState>();
 
 /**
- * For selectors that read every word. A screen hidden behind another keeps its last answer,
- * so a grade or a mark costs the same however many words there are.
+ * For memoized selectors that read every word. A hidden screen ignores the store until it is
+ * focused again, so a grade or a mark costs the same however many words there are.
  */
 export function useScreenSelector<Value>(select: (state: RootState) => Value): Value {
   const store = useAppStore();
-  const isFocused = useIsFocused();
-  const whenHidden = useMemo(() => (isFocused ? null : store.getState()), [isFocused, store]);
-  return useAppSelector(state => select(whenHidden ?? state));
+  const navigation = useNavigation();
+  const lastVisibleState = useRef(store.getState());
+  const subscribe = useCallback(
+    (onChange: () => void) =>
+      stopAll(store.subscribe(onChange), navigation.addListener('focus', onChange)),
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => {
+    if (navigation.isFocused()) lastVisibleState.current = store.getState();
+    return select(lastVisibleState.current);
+  });
 }
 
 export function useSetting<Name extends SettingName>(name: Name) {

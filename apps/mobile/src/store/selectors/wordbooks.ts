@@ -1,5 +1,5 @@
 import { isMarkedIn, type ReviewItem, type SongFacts } from '@hansojeol/study';
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { RootState } from '../store';
 import { table } from './table';
 import { selectItems } from './words';
@@ -36,10 +36,12 @@ export const selectWordbooks = createSelector(
   },
 );
 
+const getLemmaSet = weakMapMemoize((song: SongFacts) => new Set(song.lemmas));
+
 /** The learner's songs whose lyrics hold the word, marked there or not. */
 export function songsHolding({ study: { tables } }: RootState, lemma: string): SongFacts[] {
   const word = tables.word.get(lemma);
   return [...tables.study.keys()]
     .flatMap(songId => tables.song.get(songId)?.value ?? [])
-    .filter(song => song.lemmas.includes(lemma) || isMarkedIn(word, song.id));
+    .filter(song => getLemmaSet(song).has(lemma) || isMarkedIn(word, song.id));
 }

@@ -1,5 +1,15 @@
-import { deckOf, dueItems, forecast, reviewItemOf, reviewItems, streakOf } from '@hansojeol/study';
-import { createSelector } from '@reduxjs/toolkit';
+import {
+  deckOf,
+  dueItems,
+  forecast,
+  reviewItemOf,
+  streakOf,
+  type Tables,
+  type Word,
+} from '@hansojeol/study';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { compact } from 'es-toolkit/array';
+import { is } from 'immutable';
 import { REMINDER_DAYS } from '../../device/localReminders';
 import type { RootState } from '../store';
 import { selectSettings } from './account';
@@ -15,8 +25,25 @@ export function selectItem({ study: { tables } }: RootState, lemma: string) {
   return word ? reviewItemOf(tables, word) : null;
 }
 
-export const selectItems = createSelector([table('word'), table('study')], (word, study) =>
-  reviewItems({ word, study }),
+/** Keeps its identity until a song is stopped or restarted. No other study affects an item. */
+const selectStoppedStudies = createSelector(
+  [table('study')],
+  studies => studies.filter(({ status }) => status.value === 'stopped'),
+  { memoizeOptions: { resultEqualityCheck: is } },
+);
+
+const getCachedItem = weakMapMemoize((study: Tables['study'], word: Word) =>
+  reviewItemOf({ study }, word),
+);
+
+/** A mark or a grade derives one item again, and the others keep their identity. */
+export const selectItems = createSelector([table('word'), selectStoppedStudies], (words, study) =>
+  compact(
+    words
+      .valueSeq()
+      .map(word => getCachedItem(study, word))
+      .toArray(),
+  ),
 );
 
 export const selectDueItems = createSelector([selectItems, selectToday], dueItems);
