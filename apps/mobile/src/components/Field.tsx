@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { textStyle } from '../theme/textStyle';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { getTextStyle } from '../theme/textStyle';
 import { usePalette, useScheme } from '../theme/ThemeProvider';
 import { InlineError } from './InlineError';
 import { Text } from './Text';
@@ -31,7 +31,7 @@ export function Field({
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const calm = isFocused ? 'border-action' : 'border-outline';
-  const { lineHeight, ...type } = textStyle('item', false, 'medium');
+  const { lineHeight, ...type } = StyleSheet.flatten(getTextStyle('item', false, 'medium'));
   return (
     <View className="gap-2">
       {!hidesLabel && (

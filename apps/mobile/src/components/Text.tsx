@@ -1,7 +1,12 @@
-import type { ColorRole, TypeRole, Weight } from '@hansojeol/design/tokens';
-import { Text as PlainText, type TextProps } from 'react-native';
-import { textStyle } from '../theme/textStyle';
-import { usePalette } from '../theme/ThemeProvider';
+import { palettes, type ColorRole, type TypeRole, type Weight } from '@hansojeol/design/tokens';
+import { mapValues } from 'es-toolkit/object';
+import { StyleSheet, Text as PlainText, type TextProps } from 'react-native';
+import { getTextStyle } from '../theme/textStyle';
+import { useScheme } from '../theme/ThemeProvider';
+
+const toneStyles = mapValues(palettes, palette =>
+  StyleSheet.create(mapValues(palette, color => ({ color }))),
+);
 
 interface Props extends TextProps {
   variant?: TypeRole;
@@ -17,7 +22,7 @@ export function Text({ variant = 'body', tone = 'ink', weight, japanese, style, 
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={2}
       accessibilityLanguage={japanese ? 'ja-JP' : undefined}
-      style={[textStyle(variant, japanese, weight), { color: usePalette()[tone] }, style]}
+      style={[getTextStyle(variant, japanese, weight), toneStyles[useScheme()][tone], style]}
       {...props}
     />
   );

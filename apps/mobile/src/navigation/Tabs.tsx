@@ -9,7 +9,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { KaraokeScreen } from '../screens/karaoke/KaraokeScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { WordbooksScreen } from '../screens/wordbooks/WordbooksScreen';
-import { textStyle } from '../theme/textStyle';
+import { getTextStyle } from '../theme/textStyle';
 import { usePalette } from '../theme/ThemeProvider';
 import type { TabRoutes } from './routes';
 
@@ -36,7 +36,7 @@ export function Tabs() {
         tabBarInactiveTintColor: palette.faint,
         tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: textStyle('micro', false, 'semibold'),
+        tabBarLabelStyle: getTextStyle('micro', false, 'semibold'),
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },
       }}
     >

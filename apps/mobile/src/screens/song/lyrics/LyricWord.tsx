@@ -1,7 +1,9 @@
-import type { Token, WordPlace } from '@hansojeol/study';
+// No element here has a class, so this pragma skips NativeWind's wrapper around each of them.
+/** @jsxImportSource react */
+import type { Jlpt, Token, WordPlace } from '@hansojeol/study';
 import { memo } from 'react';
 import { Pressable, Text, View } from 'react-native';
-import type { LyricLook } from './useLyricLook';
+import type { LyricStyles } from './lyricStyles';
 
 const LONG_PRESS_MS = 350;
 const MAX_FONT_SCALE = 1.6;
@@ -11,7 +13,9 @@ interface Props {
   lineIndex: number;
   before: string;
   after: string;
-  look: LyricLook;
+  styles: LyricStyles;
+  /** The level to emphasise, if any. */
+  level: Jlpt | null;
   isMarked: boolean;
   showsReading: boolean;
   onTap(word: WordPlace): void;
@@ -30,13 +34,13 @@ export const LyricWord = memo(function LyricWord({
   lineIndex,
   before,
   after,
-  look,
+  styles,
+  level,
   isMarked,
   showsReading,
   onTap,
   onLongPress,
 }: Props) {
-  const { styles, level } = look;
   const isEmphasised = token.jlpt === level && !token.isParticle;
   const around = [styles.base, level && styles.receded];
   const label = [token.surface, isEmphasised && `${level} 단어`, isMarked && '복습에 담음'];

@@ -1,29 +1,18 @@
 import type { SongDetail } from '@hansojeol/study';
+import { inRange } from 'es-toolkit/math';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { memo, startTransition, useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { Button } from '../../../components/Button';
 import { SongOverview } from '../SongOverview';
 import { Line, type LineHandlers } from './Line';
+import { countLinesAbove, createLyricLayout } from './lyricLayout';
 import { useFollowing } from './useFollowing';
 import { useLyricLook } from './useLyricLook';
+import { useMountedLineCount } from './useMountedLineCount';
 
-const LINE_BATCH_SIZE = 4;
-const BATCH_DELAY_MS = 16;
-
-/** Mounts the lines in batches. All are mounted in the end, since scrolling needs their heights. */
-function useMountedLineCount(lineCount: number) {
-  const [mountedCount, setMountedCount] = useState(LINE_BATCH_SIZE);
-  useEffect(() => {
-    if (mountedCount >= lineCount) return;
-    const mountNextBatch = () =>
-      startTransition(() => setMountedCount(mountedCount + LINE_BATCH_SIZE));
-    const timer = setTimeout(mountNextBatch, BATCH_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [mountedCount, lineCount]);
-  return mountedCount;
-}
+/** A changed option reaches this many lines at once, and the others in a deferred render. */
+const VISIBLE_LINE_COUNT = 10;
 
 interface Props extends LineHandlers {
   song: SongDetail;
@@ -33,23 +22,47 @@ interface Props extends LineHandlers {
 export const Lyrics = memo(function Lyrics({ song, sungLine, onPlayLine, ...onWord }: Props) {
   const look = useLyricLook();
   const mountedLineCount = useMountedLineCount(song.lines.length);
-  const { isPaused, resume, scrollProps, onOverviewLayout, onLineHeight } = useFollowing(
-    sungLine,
-    Boolean(onPlayLine),
-  );
+  const [layout] = useState(() => createLyricLayout(song.lines.length));
+  const [firstVisibleLine, setFirstVisibleLine] = useState(0);
+  const following = useFollowing(layout, sungLine, Boolean(onPlayLine));
+  const { resume } = following;
 
-  const playAndFollow = useCallback(
-    (index: number) => {
+  const lineOptions = useMemo(() => {
+    function playAndFollow(index: number) {
       onPlayLine?.(index);
       resume();
-    },
-    [onPlayLine, resume],
+    }
+    return { look, onPlayLine: onPlayLine && playAndFollow };
+  }, [look, onPlayLine, resume]);
+  const deferredLineOptions = useDeferredValue(lineOptions);
+  const isVisible = (index: number) =>
+    inRange(index, firstVisibleLine, firstVisibleLine + VISIBLE_LINE_COUNT);
+
+  const saveLineHeight = useCallback(
+    (index: number, height: number) => void (layout.lineHeights[index] = height),
+    [layout],
   );
+
+  function handleScroll({ contentOffset, contentSize }: NativeScrollEvent) {
+    setFirstVisibleLine(countLinesAbove(layout, contentOffset.y));
+    following.handleScroll(contentSize.height);
+  }
 
   return (
     <View className="flex-1">
-      <Animated.ScrollView {...scrollProps}>
-        <View onLayout={onOverviewLayout} className="pb-2">
+      <ScrollView
+        ref={following.scrollView}
+        onLayout={({ nativeEvent }) => (layout.viewportHeight = nativeEvent.layout.height)}
+        onScrollBeginDrag={following.pause}
+        onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+        scrollEventThrottle={100}
+        // Keeps the reading position when the lines above it change height.
+        maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+      >
+        <View
+          onLayout={({ nativeEvent }) => (layout.headerHeight = nativeEvent.layout.height)}
+          className="pb-2"
+        >
           <SongOverview song={song} />
         </View>
         {song.lines.slice(0, mountedLineCount).map((line, index) => (
@@ -58,16 +71,15 @@ export const Lyrics = memo(function Lyrics({ song, sungLine, onPlayLine, ...onWo
             songId={song.id}
             line={line}
             index={index}
-            look={look}
             isSung={index === sungLine}
-            onHeight={onLineHeight}
-            onPlayLine={onPlayLine && playAndFollow}
+            onHeight={saveLineHeight}
+            {...(isVisible(index) ? lineOptions : deferredLineOptions)}
             {...onWord}
           />
         ))}
         <View className="h-20" />
-      </Animated.ScrollView>
-      {isPaused && (
+      </ScrollView>
+      {following.isPaused && (
         <Button
           glyph={LocateFixed}
           label="가사 따라가기"

@@ -1,8 +1,9 @@
 import { faces, palettes, touchTarget, type ColorScheme } from '@hansojeol/design/tokens';
+import { mapValues } from 'es-toolkit/object';
 import { StyleSheet } from 'react-native';
 
-// A song has thousands of these nodes, so they share plain styles rather than resolve classes.
-export function lyricStyles(scheme: ColorScheme, isLarge: boolean) {
+// A screen of lyrics has hundreds of these nodes, so they share styles rather than resolve classes.
+function createLyricStyles(scheme: ColorScheme, isLarge: boolean) {
   const palette = palettes[scheme];
   const size = isLarge ? 26 : 20;
   const face = { fontFamily: faces.japanese.regular, includeFontPadding: false };
@@ -38,3 +39,10 @@ export function lyricStyles(scheme: ColorScheme, isLarge: boolean) {
     receded: { color: palette.faint },
   });
 }
+
+export type LyricStyles = ReturnType<typeof createLyricStyles>;
+
+export const lyricStyles = mapValues(palettes, (_, scheme) => ({
+  normal: createLyricStyles(scheme, false),
+  large: createLyricStyles(scheme, true),
+}));

@@ -1,57 +1,46 @@
-import { sum } from 'es-toolkit/math';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import Animated, { scrollTo, useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+import type { ScrollView } from 'react-native';
+import { scrollTo, useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
+import { getLineOffset, type LyricLayout } from './lyricLayout';
 
-/** The sung line rests this far down the view, under the line before it. */
+/** The sung line rests this far down the viewport, under the line before it. */
 const RESTING_FRACTION = 0.25;
-const OWN_SCROLL_MS = 1200;
+/** Scroll events within this time of an automatic scroll are not the learner's. */
+const AUTO_SCROLL_TIMEOUT_MS = 1200;
 
 /** Keeps the sung line in view until the learner scrolls by hand. */
-export function useFollowing(sungLine: number | null, isTracking: boolean) {
-  const ref = useAnimatedRef<Animated.ScrollView>();
+export function useFollowing(layout: LyricLayout, sungLine: number | null, isTracking: boolean) {
+  const scrollView = useAnimatedRef<ScrollView>();
   const isAnimated = !useReducedMotion();
-  const heights = useRef({ view: 0, overview: 0, lines: [] as number[] }).current;
-  const ownScrollUntil = useRef(0);
+  const autoScrollDeadline = useRef(0);
+  const lastContentHeight = useRef(0);
   const [isFollowing, setFollowing] = useState(true);
   const resume = useCallback(() => setFollowing(true), []);
+  const pause = () => setFollowing(false);
 
   useEffect(() => {
-    ownScrollUntil.current = Date.now() + OWN_SCROLL_MS;
+    autoScrollDeadline.current = Date.now() + AUTO_SCROLL_TIMEOUT_MS;
     resume();
   }, [isTracking, resume]);
 
   useEffect(() => {
     if (!isFollowing || sungLine === null) return;
-    const top = heights.overview + sum(heights.lines.slice(0, sungLine).filter(Boolean));
-    const y = Math.max(0, top - heights.view * RESTING_FRACTION);
-    ownScrollUntil.current = Date.now() + OWN_SCROLL_MS;
+    const margin = layout.viewportHeight * RESTING_FRACTION;
+    const offset = Math.max(0, getLineOffset(layout, sungLine) - margin);
+    autoScrollDeadline.current = Date.now() + AUTO_SCROLL_TIMEOUT_MS;
     scheduleOnUI(() => {
       'worklet';
-      scrollTo(ref, 0, y, isAnimated);
+      scrollTo(scrollView, 0, offset, isAnimated);
     });
-  }, [sungLine, isFollowing, isAnimated, heights, ref]);
+  }, [sungLine, isFollowing, isAnimated, layout, scrollView]);
 
-  const measure = (part: 'view' | 'overview') => (event: LayoutChangeEvent) => {
-    heights[part] = event.nativeEvent.layout.height;
-  };
+  // A keyboard and a screen reader scroll without dragging. So does a change of content height.
+  function handleScroll(contentHeight: number) {
+    const wasResized = contentHeight !== lastContentHeight.current;
+    lastContentHeight.current = contentHeight;
+    if (!wasResized && Date.now() > autoScrollDeadline.current) pause();
+  }
 
-  return {
-    isPaused: isTracking && !isFollowing,
-    resume,
-    onOverviewLayout: measure('overview'),
-    onLineHeight: useCallback(
-      (index: number, height: number) => void (heights.lines[index] = height),
-      [heights],
-    ),
-    scrollProps: {
-      ref,
-      onLayout: measure('view'),
-      onScrollBeginDrag: () => setFollowing(false),
-      // A wheel, a keyboard and a screen reader scroll without dragging.
-      onScroll: () => Date.now() > ownScrollUntil.current && setFollowing(false),
-      scrollEventThrottle: 100,
-    },
-  };
+  return { scrollView, isPaused: isTracking && !isFollowing, pause, resume, handleScroll };
 }

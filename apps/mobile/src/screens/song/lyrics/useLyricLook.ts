@@ -16,7 +16,7 @@ export function useLyricLook() {
   const [level] = useFilter('level');
   return useMemo(
     () => ({
-      styles: lyricStyles(scheme, isLarge),
+      styles: lyricStyles[scheme][isLarge ? 'large' : 'normal'],
       isLarge,
       furigana,
       showsHangul,
