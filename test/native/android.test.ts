@@ -190,6 +190,12 @@ describe('the Gradle scripts', () => {
     expect(settingNames).toEqual(expect.arrayContaining(used));
   });
 
+  it("use the Brotli module of React Native's OkHttp version", () => {
+    const catalog = read('../../node_modules/react-native/gradle/libs.versions.toml');
+    const [expectedVersion] = captures(catalog, /^okhttp = "(.+)"/gm);
+    expect(captures(gradle, /okhttp-brotli:([\d.]+)/g)).toEqual([expectedVersion]);
+  });
+
   it('never sign a release with the debug key', () => {
     expect(captures(gradle, /release \{\s+signingConfig signingConfigs\.(\w+)/g)).toEqual([
       'release',
