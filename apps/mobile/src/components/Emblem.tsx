@@ -1,14 +1,18 @@
 import { emblemSvg, GRADE_LOOKS } from '@hansojeol/design/card';
 import type { CardGrade } from '@hansojeol/study';
-import { useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
-export function Emblem({ grade, size }: { grade: CardGrade; size: number }) {
-  const xml = useMemo(() => emblemSvg(grade), [grade]);
+interface Props {
+  grade: CardGrade;
+  size: number;
+}
+
+export const Emblem = memo(function Emblem({ grade, size }: Props) {
   return (
     <View accessible role="img" aria-label={`${GRADE_LOOKS[grade].name} 등급`}>
-      <SvgXml xml={xml} width={size} height={size} />
+      <SvgXml xml={emblemSvg(grade)} width={size} height={size} />
     </View>
   );
-}
+});

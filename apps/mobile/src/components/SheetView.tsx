@@ -93,13 +93,12 @@ export function SheetView({ content }: { content?: SheetContent }) {
       className="absolute inset-0"
       style={{ transform: [{ translateY: content ? 0 : window.height }] }}
     >
-      {content && (
-        <SheetBackdrop
-          topInset={content.topInset}
-          animatedIndex={animatedIndex}
-          onPress={() => bottomSheet.current?.forceClose()}
-        />
-      )}
+      <SheetBackdrop
+        isOpen={content !== undefined}
+        topInset={content?.topInset ?? 0}
+        animatedIndex={animatedIndex}
+        onPress={() => bottomSheet.current?.forceClose()}
+      />
       <ContentContext value={content}>
         <BottomSheet
           ref={bottomSheet}

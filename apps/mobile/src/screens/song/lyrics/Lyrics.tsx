@@ -2,7 +2,8 @@ import type { SongDetail } from '@hansojeol/study';
 import { inRange } from 'es-toolkit/math';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
-import { ScrollView, View, type NativeScrollEvent } from 'react-native';
+import { View, type NativeScrollEvent } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Button } from '../../../components/Button';
 import { SongOverview } from '../SongOverview';
 import { Line, type LineHandlers } from './Line';
@@ -50,7 +51,7 @@ export const Lyrics = memo(function Lyrics({ song, sungLine, onPlayLine, ...onWo
 
   return (
     <View className="flex-1">
-      <ScrollView
+      <Animated.ScrollView
         ref={following.scrollView}
         onLayout={({ nativeEvent }) => (layout.viewportHeight = nativeEvent.layout.height)}
         onScrollBeginDrag={following.pause}
@@ -78,7 +79,7 @@ export const Lyrics = memo(function Lyrics({ song, sungLine, onPlayLine, ...onWo
           />
         ))}
         <View className="h-20" />
-      </ScrollView>
+      </Animated.ScrollView>
       {following.isPaused && (
         <Button
           glyph={LocateFixed}

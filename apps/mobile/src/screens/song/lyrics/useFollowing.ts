@@ -1,6 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
-import { scrollTo, useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
+import Animated, { scrollTo, useAnimatedRef, useReducedMotion } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import { getLineOffset, type LyricLayout } from './lyricLayout';
 
@@ -11,7 +10,7 @@ const AUTO_SCROLL_TIMEOUT_MS = 1200;
 
 /** Keeps the sung line in view until the learner scrolls by hand. */
 export function useFollowing(layout: LyricLayout, sungLine: number | null, isTracking: boolean) {
-  const scrollView = useAnimatedRef<ScrollView>();
+  const scrollView = useAnimatedRef<Animated.ScrollView>();
   const isAnimated = !useReducedMotion();
   const autoScrollDeadline = useRef(0);
   const lastContentHeight = useRef(0);
