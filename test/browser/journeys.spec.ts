@@ -85,19 +85,15 @@ test('a swipe removes a word from every wordbook, can be undone, and shows in th
   await phone.tab('단어장');
   await phone.tap(/단어 2개/);
 
-  async function swipe() {
-    const { y } = await phone.text('約束').boundingBox();
-    await page.mouse.move(330, y + 10);
-    await page.mouse.down();
-    await page.mouse.move(120, y + 10, { steps: 12 });
-    await page.mouse.up();
+  async function removeWord() {
+    await phone.swipeLeft('約束', 210);
     await expect(phone.text('約束')).toBeHidden();
   }
 
-  await swipe();
+  await removeWord();
   await phone.sees('다른 단어장 1곳에서도 빠져요');
   await phone.tap('되돌리기');
-  await swipe();
+  await removeWord();
 
   await phone.tap('더보기');
   const [download] = await Promise.all([
@@ -106,6 +102,29 @@ test('a swipe removes a word from every wordbook, can be undone, and shows in th
   ]);
   const fronts = (await readFile(await download.path(), 'utf8')).match(/^"[^"]+"\t/gm);
   expect(fronts).toEqual(['"涙"\t']);
+});
+
+test('a short swipe returns the row to its position', async ({ phone, server }) => {
+  const song = await server.publish();
+  await phone.start(await learnerWith(server, past => past.mark(song, '約束')));
+  await phone.tab('단어장');
+  await phone.tap(/단어 1개/);
+  const expectedBox = await phone.text('約束').boundingBox();
+
+  await phone.swipeLeft('約束', 60);
+  await phone.sees('복습에서 빼기');
+  await expect.poll(() => phone.text('約束').boundingBox()).toEqual(expectedBox);
+});
+
+test('a reading option reaches the lines outside the viewport', async ({ phone, server }) => {
+  const song = await nightTrain(server);
+  await phone.start();
+  await phone.openSong(song);
+  const lastLine = phone.role('group', `${song.lines.length}번째 줄`);
+  await lastLine.waitFor();
+
+  await phone.tap('한글 발음', 'switch');
+  await expect(lastLine).toContainText(song.lines.at(-1).hangul);
 });
 
 test('a card goes to a story as a 1080×1920 picture, signed on a transparent square', async ({

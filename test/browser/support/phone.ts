@@ -80,6 +80,15 @@ export class Phone {
     }
   }
 
+  async swipeLeft(rowText, distance) {
+    const startX = 330;
+    const { y } = await this.text(rowText).boundingBox();
+    await this.page.mouse.move(startX, y + 10);
+    await this.page.mouse.down();
+    await this.page.mouse.move(startX - distance, y + 10, { steps: 12 });
+    await this.page.mouse.up();
+  }
+
   async grade(name = '알아요') {
     await this.tap('정답 보기');
     await this.tap(new RegExp(`^${name}`));
