@@ -6,6 +6,7 @@ const UNCOMPILED = [
 
 export default {
   preset: '@react-native/jest-preset',
+  clearMocks: true,
   roots: ['test/screens'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

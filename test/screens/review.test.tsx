@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { changeSetting } from '../../apps/mobile/src/store/actions/settings';
 import {
   advanceTime,
@@ -27,6 +28,12 @@ test('the reading, meaning and source line are hidden until the card is revealed
 
   await press('정답 보기');
   expectedTexts.forEach(expectText);
+});
+
+test('the revealed answer is announced to screen readers', async () => {
+  await startReview();
+  await press('정답 보기');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('ゆめ, 꿈');
 });
 
 test('an undone grade is never synced', async () => {

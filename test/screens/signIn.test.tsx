@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { RIGHT_CODE } from '../fakes/backend';
 import {
   advanceTime,
@@ -36,6 +37,14 @@ test('a wrong code gets an inline error', async () => {
   await markWordAsGuest();
   await submitCode('999999');
   expectText('코드가 맞지 않아요.');
+});
+
+test('an inline error is announced to screen readers', async () => {
+  await markWordAsGuest();
+  await submitCode('999999');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '코드가 맞지 않아요.',
+  );
 });
 
 test("signing in applies the guest's pending mark", async () => {

@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit/array';
 import { View } from 'react-native';
 import { LevelTag } from '../../components/LevelTag';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useSightings } from '../../hooks/useSightings';
 import { useAppSelector } from '../../hooks/useStore';
 import type { Sighting } from '../../store/actions/words';
@@ -33,8 +34,9 @@ export function CardBack({ item }: { item: ReviewItem }) {
   const sightings = useSightings(item);
   const senses = uniqBy(sightings, ({ reading, meaningKo }) => reading + meaningKo);
   const source = sightings.find(({ line }) => line);
+  useAnnouncement(senses.map(({ reading, meaningKo }) => `${reading}, ${meaningKo}`).join('. '));
   return (
-    <View aria-live="polite" className="items-center gap-3 pt-1">
+    <View className="items-center gap-3 pt-1">
       {senses.map(({ songId, reading, meaningKo }) => (
         <View key={songId} className="gap-2">
           {reading !== item.lemma && (
