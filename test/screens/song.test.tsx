@@ -37,6 +37,17 @@ test('unmarking a word can be undone', async () => {
   expectText('이해도 80%');
 });
 
+test('opening a sheet hides the current notice', async () => {
+  await renderApp({ markedLemmas: ['夢', '涙'] });
+  await openSong();
+  fireEvent(screen.getByLabelText(/^涙/), 'longPress');
+  await advanceTime();
+  expectText(/단어장에서 뺐어요/);
+
+  await press('約束');
+  expectNoText(/단어장에서 뺐어요/);
+});
+
 test('the translation can be hidden', async () => {
   await renderApp();
   await openSong();

@@ -7,7 +7,7 @@ import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { undo } from '../store/actions/record';
 import { Icon } from './Icon';
-import { notify, type NoticeOptions } from './notify';
+import { hideNotice, notify, type NoticeOptions } from './notify';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
 
@@ -20,7 +20,7 @@ function Notice({ text1, props: { isFailure, undoes } }: ToastConfigParams<Notic
 
   function takeBack() {
     dispatch(undo());
-    Toast.hide();
+    hideNotice();
   }
 
   return (

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { createContext, use, useId, useLayoutEffect } from 'react';
+import { createContext, use, useEffect, useId, useLayoutEffect } from 'react';
 import { useBackButton } from '../hooks/useBackButton';
+import { hideNotice } from './notify';
 import { SheetRegistryContext } from './SheetHost';
 import type { SheetContent } from './SheetView';
 
@@ -20,6 +21,8 @@ function RegisteredSheet(props: Props) {
     [registry, id, props, topInset],
   );
   useLayoutEffect(() => () => registry.removeSheet(id), [registry, id]);
+  // An earlier notice would cover the sheet and appear to describe its content.
+  useEffect(hideNotice, []);
   useBackButton(props.onClose);
   return null;
 }

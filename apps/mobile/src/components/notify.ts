@@ -23,3 +23,5 @@ export const withUndo =
   (dispatch, getState) => {
     if (dispatch(action)) notify(message, { undoes: getState().study.held?.event.id });
   };
+
+export const hideNotice = () => Toast.hide();
