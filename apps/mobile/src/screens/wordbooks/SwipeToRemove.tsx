@@ -7,6 +7,8 @@ import { Text } from '../../components/Text';
 
 const ACTIVATION_DISTANCE = 10;
 const REMOVAL_DISTANCE = 96;
+/** A flick counts as if it continued for this long. */
+const MOMENTUM_SECONDS = 0.05;
 
 interface Props {
   label: string;
@@ -34,8 +36,9 @@ export function SwipeToRemove({ label, onRemove, children }: Props) {
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => scheduleOnRN(setWasSwiped, true),
     onUpdate: ({ translationX }) => translateX.set(Math.min(0, translationX)),
-    onDeactivate: ({ translationX, canceled }) => {
-      if (!canceled && translationX <= -REMOVAL_DISTANCE) scheduleOnRN(removeRow);
+    onDeactivate: ({ translationX, velocityX, canceled }) => {
+      const projectedX = translationX + velocityX * MOMENTUM_SECONDS;
+      if (!canceled && projectedX <= -REMOVAL_DISTANCE) scheduleOnRN(removeRow);
       else translateX.set(withTiming(0));
     },
   });
