@@ -111,7 +111,7 @@ test('a short swipe returns the row to its position', async ({ phone, server }) 
   await phone.tap(/단어 1개/);
   const expectedBox = await phone.text('約束').boundingBox();
 
-  await phone.swipeLeft('約束', 60);
+  await phone.swipeLeft('約束', 35);
   await phone.sees('복습에서 빼기');
   await expect.poll(() => phone.text('約束').boundingBox()).toEqual(expectedBox);
 });
@@ -125,6 +125,18 @@ test('a reading option reaches the lines outside the viewport', async ({ phone, 
 
   await phone.tap('한글 발음', 'switch');
   await expect(lastLine).toContainText(song.lines.at(-1).hangul);
+});
+
+test('the readings of adjacent kanji do not overlap', async ({ phone, server }) => {
+  const [line] = await server.services.desk.worker.analyse([
+    { text: '宿題', translationKo: '숙제', startMs: null, endMs: null },
+  ]);
+  await phone.start();
+  await phone.openSong(await server.publish({ lines: [line] }));
+
+  const first = await phone.text('しゅく').boundingBox();
+  const second = await phone.text('だい').boundingBox();
+  expect(second.x).toBeGreaterThanOrEqual(first.x + first.width);
 });
 
 test('a card goes to a story as a 1080×1920 picture, signed on a transparent square', async ({

@@ -24,14 +24,12 @@ function createLyricStyles(scheme: ColorScheme, isLarge: boolean) {
       color: palette.ink,
       textAlign: 'center',
     },
-    // A reading may hang a little over its neighbours before it pushes them apart.
     reading: {
       ...face,
       fontSize: size * 0.52,
       lineHeight: size * 0.7,
       color: palette.muted,
       textAlign: 'center',
-      marginHorizontal: -size / 10,
     },
     marked: { backgroundColor: palette['reward-tint'] },
     pressed: { backgroundColor: palette.outline },
