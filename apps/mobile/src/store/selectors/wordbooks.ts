@@ -36,12 +36,16 @@ export const selectWordbooks = createSelector(
   },
 );
 
-const getLemmaSet = weakMapMemoize((song: SongFacts) => new Set(song.lemmas));
+const joinLemmas = weakMapMemoize((song: SongFacts) => song.lemmas.join());
+
+/** The substring search rules out most songs several times faster than the array search. */
+const hasLemma = (song: SongFacts, lemma: string) =>
+  joinLemmas(song).includes(lemma) && song.lemmas.includes(lemma);
 
 /** The learner's songs whose lyrics hold the word, marked there or not. */
 export function songsHolding({ study: { tables } }: RootState, lemma: string): SongFacts[] {
   const word = tables.word.get(lemma);
   return [...tables.study.keys()]
     .flatMap(songId => tables.song.get(songId)?.value ?? [])
-    .filter(song => getLemmaSet(song).has(lemma) || isMarkedIn(word, song.id));
+    .filter(song => hasLemma(song, lemma) || isMarkedIn(word, song.id));
 }
