@@ -7,7 +7,7 @@ type BuildMode = 'development' | 'production';
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.js'];
 
-export const getBuildOptions = (mode: BuildMode) =>
+const getBuildOptions = (mode: BuildMode) =>
   ({
     entryPoints: [join(import.meta.dirname, 'page/main.tsx')],
     bundle: true,
